@@ -1,0 +1,2 @@
+export * from './call-contract';
+export * from './call-error';

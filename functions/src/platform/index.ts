@@ -1,0 +1,6 @@
+export * from './create-callable';
+export * from './function-options';
+export * from './open-database';
+export * from './server-context';
+export * from './server-settings';
+export * from './update-atomically';
