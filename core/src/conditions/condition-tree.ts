@@ -42,10 +42,20 @@ export interface Condition {
 
 export interface ConditionGroup {
   op: 'and' | 'or';
-  items: (Condition | ConditionGroup)[];
+  items: ConditionItem[];
 }
 
-export function isConditionGroup(item: Condition | ConditionGroup): item is ConditionGroup {
+export type ConditionItem = Condition | ConditionGroup;
+
+/** Indices into `items`, from the root group down. The root group's path is empty. */
+export type ItemPath = readonly number[];
+
+export interface ConditionEntry {
+  condition: Condition;
+  path: ItemPath;
+}
+
+export function isConditionGroup(item: ConditionItem): item is ConditionGroup {
   return 'items' in item;
 }
 
@@ -56,4 +66,25 @@ export function isIndicatorRef(operand: Operand): operand is IndicatorRef {
 /** Returns the leaves of `group` in depth-first order. */
 export function listConditions(group: ConditionGroup): Condition[] {
   return group.items.flatMap((item) => (isConditionGroup(item) ? listConditions(item) : [item]));
+}
+
+/** Returns the leaves of `group` with their paths, in depth-first order. */
+export function listConditionEntries(group: ConditionGroup, path: ItemPath = []): ConditionEntry[] {
+  return group.items.flatMap((item, index) =>
+    isConditionGroup(item)
+      ? listConditionEntries(item, [...path, index])
+      : [{ condition: item, path: [...path, index] }],
+  );
+}
+
+export function listChildOperands(operand: Operand): Operand[] {
+  if (typeof operand === 'number') return [];
+  if (isIndicatorRef(operand)) return operand.source === undefined ? [] : [operand.source];
+  return 'operand' in operand ? [operand.operand] : [operand.left, operand.right];
+}
+
+/** Returns every indicator in `operand`, those in sources included, parents first. */
+export function listIndicatorRefs(operand: Operand): IndicatorRef[] {
+  const descendants = listChildOperands(operand).flatMap(listIndicatorRefs);
+  return isIndicatorRef(operand) ? [operand, ...descendants] : descendants;
 }

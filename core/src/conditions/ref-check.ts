@@ -1,0 +1,6 @@
+import type { IndicatorRef } from './condition-tree';
+
+export interface RefProblem {
+  ref: IndicatorRef;
+  message: string;
+}

@@ -1,0 +1,3 @@
+export * from './basic-mode';
+export * from './product';
+export * from './strategy';
