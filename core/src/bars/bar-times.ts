@@ -1,0 +1,87 @@
+import { type MarketSchedule } from '../calendar';
+import {
+  type Candles,
+  DAY_MS,
+  findLowerBound,
+  getDayStart,
+  isIntraday,
+  MINUTE_MS,
+  MINUTES_PER_BAR,
+  type OperandTimeframe,
+  sliceCandles,
+} from '../market';
+
+import { getNextPeriodStart, getPeriodCloseTime, getPeriodStart } from './calendar-period';
+import { getGridBarCloseTime, getGridBarStart } from './intraday-grid';
+
+/**
+ * Returns the start of the bar that contains `time`. A session that the calendar does not know
+ * of, after its week or month has closed, belongs to the next one: a closed bar never changes.
+ */
+export function getBarStart(
+  time: number,
+  timeframe: OperandTimeframe,
+  schedule: MarketSchedule,
+): number {
+  if (isIntraday(timeframe)) {
+    return getGridBarStart(time, MINUTES_PER_BAR[timeframe] * MINUTE_MS, schedule.getDay(time));
+  }
+  const dayStart = getDayStart(time);
+  if (timeframe === '1D') return dayStart;
+  let periodStart = getPeriodStart(dayStart, timeframe);
+  while (getPeriodCloseTime(periodStart, timeframe, schedule) < dayStart) {
+    periodStart = getNextPeriodStart(periodStart, timeframe);
+  }
+  return periodStart;
+}
+
+/** Returns when the bar closes by the clock, whether or not its last minutes traded. */
+export function getBarCloseTime(
+  barStart: number,
+  timeframe: OperandTimeframe,
+  schedule: MarketSchedule,
+): number {
+  if (timeframe === '1m') return barStart + MINUTE_MS;
+  if (timeframe === '1W' || timeframe === '1M') {
+    return getPeriodCloseTime(barStart, timeframe, schedule);
+  }
+  const day = schedule.getDay(barStart);
+  if (timeframe === '1D') return day.closingPriceTime;
+  return getGridBarCloseTime(barStart, MINUTES_PER_BAR[timeframe] * MINUTE_MS, day);
+}
+
+/** Equals `getBarCloseTime` of each bar, with one calendar lookup a day. */
+export function computeBarCloseTimes(
+  { time }: Candles,
+  timeframe: OperandTimeframe,
+  schedule: MarketSchedule,
+): Float64Array {
+  if (!isIntraday(timeframe)) {
+    return time.map((barStart) => getBarCloseTime(barStart, timeframe, schedule));
+  }
+  const barMs = MINUTES_PER_BAR[timeframe] * MINUTE_MS;
+  const closeTimes = new Float64Array(time.length);
+  let index = 0;
+  while (index < time.length) {
+    const day = schedule.getDay(time[index]);
+    const dayEnd = getDayStart(time[index]) + DAY_MS;
+    for (; index < time.length && time[index] < dayEnd; index++) {
+      closeTimes[index] = getGridBarCloseTime(time[index], barMs, day);
+    }
+  }
+  return closeTimes;
+}
+
+/** Returns a view of the bars that close at or before `asOf`, without copying. */
+export function sliceClosedBars(
+  candles: Candles,
+  timeframe: OperandTimeframe,
+  schedule: MarketSchedule,
+  asOf: number,
+): Candles {
+  let barCount = findLowerBound(candles.time, asOf);
+  while (barCount > 0 && getBarCloseTime(candles.time[barCount - 1], timeframe, schedule) > asOf) {
+    barCount--;
+  }
+  return barCount === candles.time.length ? candles : sliceCandles(candles, 0, barCount);
+}

@@ -1,0 +1,2 @@
+export * from './bar-times';
+export * from './resample-candles';
