@@ -1,0 +1,13 @@
+export * from './compute-indicator';
+export { MAX_PERIOD } from './definitions/parameters';
+export {
+  INDICATOR_CATEGORIES,
+  INDICATOR_CATEGORY_NAMES,
+  type IndicatorCategory,
+  type IndicatorDefinition,
+  type IndicatorOutput,
+  type IndicatorParameter,
+  type IndicatorValues,
+  type ValueRange,
+} from './indicator-definition';
+export * from './registry';

@@ -1,0 +1,5 @@
+export * from './elementwise';
+export * from './missing-values';
+export * from './rolling-extremes';
+export * from './rolling-sums';
+export * from './smoothing';
