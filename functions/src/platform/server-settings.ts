@@ -23,6 +23,8 @@ const serverSettingsSchema = z.object({
   functionsUrl: z.url(),
   /** 32 random bytes in base64: the AES-256 key for stored broker tokens. */
   tokenEncryptionKey: z.base64().length(44),
+  /** Prefixes of the app addresses that a broker's consent may return to. */
+  appReturnUrls: z.array(requiredText).default(['candlewright://']),
   kite: kiteSettingsSchema.optional(),
   upstox: upstoxSettingsSchema.optional(),
   /** The read-only market-data token for users without a valid broker session. */

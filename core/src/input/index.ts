@@ -1,0 +1,2 @@
+export * from './number-text-schema';
+export * from './parse-number-text';

@@ -1,0 +1,2 @@
+export * from './account-functions';
+export * from './create-account';

@@ -1,0 +1,9 @@
+import { createAccountFunctions } from './accounts';
+import type { ServerContext } from './platform';
+
+/** Returns every Cloud Function by its deployed name. Both entry points export this. */
+export function createFunctions(context: ServerContext): Record<string, unknown> {
+  return {
+    ...createAccountFunctions(context),
+  };
+}

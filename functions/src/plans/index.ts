@@ -1,0 +1,2 @@
+export * from './plan-access';
+export * from './usage-counters';
