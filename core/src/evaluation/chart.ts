@@ -1,0 +1,107 @@
+import { once } from 'es-toolkit';
+
+import { computeBarCloseTimes, resampleCandles, sliceClosedBars } from '../bars';
+import { type MarketSchedule } from '../calendar';
+import { type IndicatorValues } from '../indicators';
+import {
+  allocateCandles,
+  type Candles,
+  type InstrumentId,
+  type OperandTimeframe,
+  sliceCandlesByTime,
+  type Timeframe,
+} from '../market';
+
+import { type Series } from './series';
+
+const NO_CANDLES = allocateCandles(0);
+
+/**
+ * Returns an instrument's candles, warm-up included. Where it has none for an intraday time
+ * frame, the `1m` candles are resampled. Without any, the instrument's values are missing.
+ */
+export type CandleLookup = (
+  instrumentId: InstrumentId,
+  timeframe: Timeframe,
+) => Candles | undefined;
+
+export interface EvaluationContext {
+  /** The strategy's or scanner's time frame. */
+  timeframe: Timeframe;
+  /** Epoch milliseconds. Bars that close later are left out. */
+  asOf: number;
+  /** Reads the bar that is forming at `asOf` as if it had closed, as 1D scans do. */
+  includeFormingBar?: boolean;
+  getCandles: CandleLookup;
+  getSchedule: (instrumentId: InstrumentId) => MarketSchedule;
+}
+
+/** One instrument's bars on one time frame, and the series computed on them so far. */
+export interface Chart {
+  instrumentId: InstrumentId;
+  timeframe: OperandTimeframe;
+  bars: Candles;
+  /** Lazy, since only an alignment with another chart needs them. */
+  getCloseTimes: () => Float64Array;
+  operandCache: Map<string, Series>;
+  indicatorCache: Map<string, IndicatorValues>;
+}
+
+export type ChartLookup = (instrumentId: InstrumentId, timeframe: OperandTimeframe) => Chart;
+
+export function getOrCompute<Key, Value>(
+  cache: Map<Key, Value>,
+  key: Key,
+  computeValue: () => Value,
+): Value {
+  let value = cache.get(key);
+  if (value === undefined) {
+    value = computeValue();
+    cache.set(key, value);
+  }
+  return value;
+}
+
+/** Returns a lookup that builds each chart once. */
+export function createChartLookup(context: EvaluationContext): ChartLookup {
+  const charts = new Map<string, Chart>();
+  return (instrumentId, timeframe) =>
+    getOrCompute(charts, `${instrumentId}/${timeframe}`, () =>
+      createChart(context, instrumentId, timeframe),
+    );
+}
+
+function createChart(
+  { asOf, includeFormingBar, getCandles, getSchedule }: EvaluationContext,
+  instrumentId: InstrumentId,
+  timeframe: OperandTimeframe,
+): Chart {
+  const schedule = getSchedule(instrumentId);
+  const candles = resolveCandles(getCandles, instrumentId, timeframe, schedule);
+  const bars = includeFormingBar
+    ? sliceCandlesByTime(candles, -Infinity, asOf)
+    : sliceClosedBars(candles, timeframe, schedule, asOf);
+  return {
+    instrumentId,
+    timeframe,
+    bars,
+    getCloseTimes: once(() => computeBarCloseTimes(bars, timeframe, schedule)),
+    operandCache: new Map(),
+    indicatorCache: new Map(),
+  };
+}
+
+function resolveCandles(
+  getCandles: CandleLookup,
+  instrumentId: InstrumentId,
+  timeframe: OperandTimeframe,
+  schedule: MarketSchedule,
+): Candles {
+  const resampleFrom = (sourceTimeframe: Timeframe): Candles =>
+    resampleCandles(getCandles(instrumentId, sourceTimeframe) ?? NO_CANDLES, timeframe, schedule);
+
+  if (timeframe === '1W' || timeframe === '1M') return resampleFrom('1D');
+  // Day bars are never built from minutes, which lack the exchange's closing price.
+  if (timeframe === '1D') return getCandles(instrumentId, timeframe) ?? NO_CANDLES;
+  return getCandles(instrumentId, timeframe) ?? resampleFrom('1m');
+}

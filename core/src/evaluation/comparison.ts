@@ -1,0 +1,89 @@
+import { type Comparator, type ConditionGroup } from '../conditions';
+
+import { getStride, type Series } from './series';
+
+const EQUALITY_TOLERANCE = 1e-9;
+
+/** Returns whether two values are equal within 1e-9 relative. False if either is missing. */
+export function isNearlyEqual(left: number, right: number): boolean {
+  return Math.abs(left - right) <= EQUALITY_TOLERANCE * Math.abs(left + right) * 0.5;
+}
+
+/** Returns 1 on each bar where the comparison holds, else 0. It never holds for a missing value. */
+export function compareSeries(
+  comparator: Comparator,
+  left: Series,
+  right: Series,
+  barCount: number,
+): Uint8Array {
+  switch (comparator) {
+    case 'gt':
+      return markGreater(left, right, barCount);
+    case 'lt':
+      return markGreater(right, left, barCount);
+    case 'gte':
+      return markGreaterOrEqual(left, right, barCount);
+    case 'lte':
+      return markGreaterOrEqual(right, left, barCount);
+    case 'eq':
+      return markEqual(left, right, barCount);
+    case 'crossAbove':
+      return markCrossesAbove(left, right, barCount);
+    case 'crossBelow':
+      return markCrossesAbove(right, left, barCount);
+  }
+}
+
+// The loops store Number(boolean), not a ternary: a branch on prices is often mispredicted.
+
+function markGreater(left: Series, right: Series, barCount: number): Uint8Array {
+  const signals = new Uint8Array(barCount);
+  const leftStride = getStride(left);
+  const rightStride = getStride(right);
+  for (let index = 0; index < barCount; index++) {
+    signals[index] = Number(left[index * leftStride] > right[index * rightStride]);
+  }
+  return signals;
+}
+
+function markEqual(left: Series, right: Series, barCount: number): Uint8Array {
+  const signals = new Uint8Array(barCount);
+  const leftStride = getStride(left);
+  const rightStride = getStride(right);
+  for (let index = 0; index < barCount; index++) {
+    signals[index] = Number(isNearlyEqual(left[index * leftStride], right[index * rightStride]));
+  }
+  return signals;
+}
+
+/** Shares the tolerance of `eq`, so that rounding cannot fail a rise of exactly 1.5% for `>= 1.5`. */
+function markGreaterOrEqual(left: Series, right: Series, barCount: number): Uint8Array {
+  return combineSignals('or', markGreater(left, right, barCount), markEqual(left, right, barCount));
+}
+
+function markCrossesAbove(left: Series, right: Series, barCount: number): Uint8Array {
+  const signals = new Uint8Array(barCount);
+  const leftStride = getStride(left);
+  const rightStride = getStride(right);
+  let wasAtOrBelow = 0;
+  for (let index = 0; index < barCount; index++) {
+    const leftValue = left[index * leftStride];
+    const rightValue = right[index * rightStride];
+    signals[index] = wasAtOrBelow & Number(leftValue > rightValue);
+    wasAtOrBelow = Number(leftValue <= rightValue);
+  }
+  return signals;
+}
+
+export function combineSignals(
+  op: ConditionGroup['op'],
+  left: Uint8Array,
+  right: Uint8Array,
+): Uint8Array {
+  const signals = new Uint8Array(left.length);
+  const isAnd = op === 'and';
+  for (let index = 0; index < signals.length; index++) {
+    signals[index] = isAnd ? left[index] & right[index] : left[index] | right[index];
+  }
+  return signals;
+}

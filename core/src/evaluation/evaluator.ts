@@ -1,0 +1,110 @@
+import {
+  type Condition,
+  type ConditionGroup,
+  isConditionGroup,
+  listConditions,
+} from '../conditions';
+import { type Candles, type InstrumentId } from '../market';
+
+import {
+  type Chart,
+  type ChartLookup,
+  createChartLookup,
+  type EvaluationContext,
+  getOrCompute,
+} from './chart';
+import { combineSignals, compareSeries } from './comparison';
+import { type ConditionSnapshot } from './condition-snapshot';
+import { evaluateOperand } from './evaluate-operand';
+import { getStride, type Series } from './series';
+
+/** Holds one instrument's memoised series, so release it when that instrument is done. */
+export interface InstrumentEvaluation {
+  /** The closed bars of the context's time frame, warm-up included. Bar indexes refer to these. */
+  bars: Candles;
+  /** Returns 1 for each bar on which `group` is true, else 0. Do not mutate the result. */
+  computeSignals: (group: ConditionGroup) => Uint8Array;
+  /** Returns each condition's values on one bar, in the order of `listConditions`. */
+  captureSnapshots: (group: ConditionGroup, barIndex: number) => ConditionSnapshot[];
+  /** Returns on how many bars from `startIndex` each condition is true, in the same order. */
+  countTrueBars: (group: ConditionGroup, startIndex?: number) => number[];
+}
+
+export interface Evaluator {
+  evaluateInstrument: (instrumentId: InstrumentId) => InstrumentEvaluation;
+}
+
+interface ConditionResult {
+  left: Series;
+  right: Series;
+  signals: Uint8Array;
+}
+
+/**
+ * Creates the evaluator for one backtest, deployment check or scan. The series of an instrument
+ * that conditions name, such as an index, are computed once for all evaluated instruments.
+ */
+export function createEvaluator(context: EvaluationContext): Evaluator {
+  const getSharedChart = createChartLookup(context);
+  return {
+    evaluateInstrument(evaluatedId) {
+      const getOwnChart = createChartLookup(context);
+      const getChart: ChartLookup = (instrumentId, timeframe) =>
+        instrumentId === evaluatedId
+          ? getOwnChart(instrumentId, timeframe)
+          : getSharedChart(instrumentId, timeframe);
+      return createInstrumentEvaluation(getChart(evaluatedId, context.timeframe), getChart);
+    },
+  };
+}
+
+function createInstrumentEvaluation(chart: Chart, getChart: ChartLookup): InstrumentEvaluation {
+  const barCount = chart.bars.time.length;
+  const resultsByCondition = new Map<Condition, ConditionResult>();
+  const resultsByGroup = new Map<ConditionGroup, ConditionResult[]>();
+
+  function evaluateCondition(condition: Condition): ConditionResult {
+    return getOrCompute(resultsByCondition, condition, () => {
+      const left = evaluateOperand(condition.left, chart, getChart);
+      const right = evaluateOperand(condition.right, chart, getChart);
+      return { left, right, signals: compareSeries(condition.comparator, left, right, barCount) };
+    });
+  }
+
+  function listResults(group: ConditionGroup): ConditionResult[] {
+    return getOrCompute(resultsByGroup, group, () => listConditions(group).map(evaluateCondition));
+  }
+
+  function computeSignals({ op, items }: ConditionGroup): Uint8Array {
+    if (items.length === 0) return new Uint8Array(barCount);
+    return items
+      .map((item) =>
+        isConditionGroup(item) ? computeSignals(item) : evaluateCondition(item).signals,
+      )
+      .reduce((left, right) => combineSignals(op, left, right));
+  }
+
+  return {
+    bars: chart.bars,
+    computeSignals,
+    captureSnapshots: (group, barIndex) =>
+      listResults(group).map(({ left, right, signals }) => ({
+        left: getValueOrNull(left, barIndex),
+        right: getValueOrNull(right, barIndex),
+        isTrue: signals[barIndex] === 1,
+      })),
+    countTrueBars: (group, startIndex = 0) =>
+      listResults(group).map(({ signals }) => countSignals(signals, startIndex)),
+  };
+}
+
+function getValueOrNull(series: Series, barIndex: number): number | null {
+  const value = series[barIndex * getStride(series)];
+  return Number.isFinite(value) ? value : null;
+}
+
+function countSignals(signals: Uint8Array, startIndex: number): number {
+  let signalCount = 0;
+  for (let index = startIndex; index < signals.length; index++) signalCount += signals[index];
+  return signalCount;
+}

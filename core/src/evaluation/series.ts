@@ -1,0 +1,44 @@
+/**
+ * One value a bar, NaN where it is missing. A constant has length 1 and is broadcast to every
+ * bar, so that one loop serves both kinds. A series may alias a candle column: never mutate it.
+ */
+export type Series = Float64Array;
+
+/** The value on bar `index` is `series[index * getStride(series)]`. */
+export function getStride(series: Series): number {
+  return series.length === 1 ? 0 : 1;
+}
+
+/** Returns `series` with one element for each bar, also if it is a constant. */
+export function broadcastSeries(series: Series, barCount: number): Series {
+  return series.length === barCount ? series : new Float64Array(barCount).fill(series[0]);
+}
+
+/** Returns, for each bar, the value `offset` bars earlier. */
+export function shiftSeries(series: Series, offset: number): Series {
+  if (offset === 0) return series;
+  const shifted = new Float64Array(series.length).fill(NaN, 0, offset);
+  if (offset < series.length) shifted.set(series.subarray(0, -offset), offset);
+  return shifted;
+}
+
+/**
+ * An as-of join: for each of `targetTimes`, returns the last value whose time in
+ * `availableTimes` is not later. Both lists of times must be sorted.
+ */
+export function alignSeries(
+  series: Series,
+  availableTimes: Float64Array,
+  targetTimes: Float64Array,
+): Series {
+  const aligned = new Float64Array(targetTimes.length);
+  let value = NaN;
+  let sourceIndex = 0;
+  for (let index = 0; index < aligned.length; index++) {
+    while (sourceIndex < series.length && availableTimes[sourceIndex] <= targetTimes[index]) {
+      value = series[sourceIndex++];
+    }
+    aligned[index] = value;
+  }
+  return aligned;
+}
