@@ -20,7 +20,7 @@ export const brokerHoldingSchema = instrumentReferenceSchema.extend({
   /** Every share still owned, including unsettled, pledged and margin-funded ones. */
   quantity: z.number(),
   unsettledQuantity: z.number(),
-  /** The most that a new delivery order can sell. */
+  /** What delivery orders can sell. Open sell orders are not deducted. */
   sellableQuantity: z.number(),
   /** Null when the broker does not know the cost, as for transferred shares. */
   averagePrice: z.number().nullable(),

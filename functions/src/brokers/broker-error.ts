@@ -1,4 +1,4 @@
-/** Only `outcomeUnknown` leaves open whether a mutation took effect; after the others it did not. */
+/** Only `outcomeUnknown` leaves open whether an order was placed, modified or cancelled. */
 export type BrokerErrorKind =
   /** The user must link again. */
   | 'sessionExpired'

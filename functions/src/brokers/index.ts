@@ -1,0 +1,3 @@
+export type * from './broker';
+export * from './broker-error';
+export * from './get-broker';
