@@ -5,7 +5,7 @@ import { getStride, type Series } from './series';
 const EQUALITY_TOLERANCE = 1e-9;
 
 /** Returns whether two values are equal within 1e-9 relative. False if either is missing. */
-export function isNearlyEqual(left: number, right: number): boolean {
+function isNearlyEqual(left: number, right: number): boolean {
   return Math.abs(left - right) <= EQUALITY_TOLERANCE * Math.abs(left + right) * 0.5;
 }
 
