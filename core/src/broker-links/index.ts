@@ -1,0 +1,2 @@
+export * from './broker-link-calls';
+export * from './broker-status';

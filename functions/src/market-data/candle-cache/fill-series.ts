@@ -1,0 +1,106 @@
+import { toExchangeDate } from '@candlewright/core/market';
+import { pMapIterable } from 'p-map';
+
+import type { Broker, BrokerAccess, BrokerInstrument } from '../../brokers';
+import type { ServerContext } from '../../platform';
+
+import { type CandleSpan, type ChunksById, type FetchedSpan, findMissingSpans } from './chunks';
+import { getDayStartTime } from './day-ranges';
+import { planFetches } from './fetch-plan';
+import { detectSplit, type SeriesState } from './series-state';
+import {
+  dropSeries,
+  readChunks,
+  readSeriesStates,
+  type SeriesRead,
+  storeFetchedSpan,
+} from './series-store';
+
+const REQUESTS_IN_FLIGHT = 4;
+/** A fill takes two passes, and one more after a split or a change of date. */
+const MAX_PASSES = 6;
+
+export interface Series extends SeriesRead {
+  instrument: BrokerInstrument;
+  isContinuous: boolean;
+}
+
+export interface CandleSource {
+  broker: Broker;
+  access: BrokerAccess;
+}
+
+/** Fetches what the cache lacks of `series.spans`, and returns chunks that cover them at `now`. */
+export async function fillSeries(
+  context: ServerContext,
+  source: CandleSource,
+  series: Series,
+  minFetchedAt: number,
+): Promise<{ chunks: ChunksById; now: number }> {
+  let requiredFetchedAt = minFetchedAt;
+  for (let pass = 0; pass < MAX_PASSES; pass++) {
+    const now = context.clock.now();
+    const [[chunks], [state]] = await Promise.all([
+      readChunks(context.db, [series], now),
+      readSeriesStates(context.db, [series.reference]),
+    ]);
+    const missingSpans = series.spans.flatMap((span) =>
+      findMissingSpans(chunks, span, now, requiredFetchedAt),
+    );
+    if (missingSpans.length === 0) return { chunks, now };
+
+    const requests = planFetches(
+      missingSpans,
+      state,
+      source.broker.limits.maxDaysPerHistoryCall,
+      now,
+    );
+    const replies = pMapIterable(requests, (span) => fetchSpan(context, source, series, span), {
+      concurrency: REQUESTS_IN_FLIGHT,
+    });
+    await storeReplies(series, replies, state, now);
+    // This call's own fetch is as fresh as any can be, also for a maximum age of 0.
+    requiredFetchedAt = Math.min(requiredFetchedAt, now);
+  }
+  throw new Error(`Series ${series.reference.id} is incomplete after ${MAX_PASSES} passes`);
+}
+
+async function fetchSpan(
+  { clock }: ServerContext,
+  { broker, access }: CandleSource,
+  { instrument, isContinuous }: Series,
+  span: CandleSpan,
+): Promise<FetchedSpan> {
+  // Taken before the request, so that every bar that had closed by `fetchedAt` is complete.
+  const fetchedAt = clock.now();
+  const candles = await broker.fetchCandles(access, {
+    instrument,
+    isContinuous,
+    timeframe: span.timeframe,
+    from: toExchangeDate(getDayStartTime(span.days.startDay)),
+    to: toExchangeDate(getDayStartTime(span.days.endDay - 1)),
+    now: fetchedAt,
+  });
+  return { ...span, candles, fetchedAt };
+}
+
+/** Saves each reply as it arrives, so an interrupted fill resumes. Stops if the series is dropped. */
+async function storeReplies(
+  { reference, instrument }: Series,
+  replies: AsyncIterable<FetchedSpan>,
+  state: SeriesState,
+  verifiedAt: number,
+): Promise<void> {
+  const { generation } = state;
+  for await (const fetched of replies) {
+    const split = detectSplit(state, fetched);
+    if (split) {
+      // A changed bar of a future or an index is a correction, which rescales no position.
+      await dropSeries(reference, generation, instrument.type === 'equity' ? [split] : []);
+      await storeFetchedSpan(reference, fetched, { generation: generation + 1, verifiedAt });
+      return;
+    }
+    const isStored = await storeFetchedSpan(reference, fetched, { generation, verifiedAt });
+    if (!isStored) return;
+  }
+}

@@ -1,0 +1,8 @@
+export type { CandleRequest, CandleResult, LoadedCandles } from './candle-requests';
+export { type ContractExpiries, readContractExpiries } from './contract-expiries';
+export { type Feed, openFeed } from './feed';
+export { type InstrumentMaster, toInstrument } from './instrument-master';
+export { loadInstrumentMaster } from './instrument-master-store';
+export { createMarketDataFunctions } from './market-data-functions';
+export { loadCalendars, readBasket } from './operator-data';
+export { getLastSettledDate } from './quoted-day-candles';
