@@ -106,6 +106,7 @@ export async function fetchHoldings(
 }
 
 function toHolding(row: HoldingRow, reference: InstrumentReference): BrokerHolding {
+  // `used_quantity`, sold today, is not deducted again: Zerodha's own client treats these as net.
   const sellableQuantity = row.quantity + row.t1_quantity;
   const fullyPaid = {
     quantity: sellableQuantity + row.collateral_quantity,
