@@ -47,6 +47,8 @@ export interface IndicatorOutput<Field extends string = string> {
   range?: ValueRange;
   /** True if the output can be drawn over the candles and compared with a price. */
   isPriceScale?: boolean;
+  /** `timeOfDay` is HHMM (930 for 09:30), `weekday` is 1 for Monday, and `flag` is 1 or 0. */
+  unit?: 'percent' | 'timeOfDay' | 'weekday' | 'flag';
 }
 
 export interface ValueRange {
@@ -54,7 +56,7 @@ export interface ValueRange {
   max: number;
 }
 
-export interface FormulaInput extends Candles {
+interface FormulaInput extends Candles {
   /** The input series. Every element is finite. */
   source: Float64Array;
   timeframe: OperandTimeframe;
@@ -89,11 +91,17 @@ export interface IndicatorDefinition<Field extends string = string> {
 type DefaultedProperty =
   'aliases' | 'parameters' | 'acceptsSource' | 'isIntradayOnly' | 'getDefaultSource';
 
-export type IndicatorDeclaration<Field extends string = string> = Omit<
+type IndicatorDeclaration<Field extends string = string> = Omit<
   IndicatorDefinition<Field>,
   DefaultedProperty
 > &
   Partial<Pick<IndicatorDefinition, DefaultedProperty>>;
+
+/** The part of a declaration that users read or type. */
+export type IndicatorNaming = Pick<
+  IndicatorDeclaration,
+  'key' | 'name' | 'shortName' | 'aliases' | 'description'
+>;
 
 /** Fills in defaults, and makes the compiler check that `formula` returns each declared output. */
 export function defineIndicator<Field extends string>(

@@ -40,3 +40,7 @@ export const BAND_OUTPUTS: readonly IndicatorOutput<'middle' | 'upper' | 'lower'
   definePriceOutput('upper', 'Upper band'),
   definePriceOutput('lower', 'Lower band'),
 ];
+
+export function definePercentOutput(range?: ValueRange): IndicatorOutput<'value'> {
+  return { ...defineValueOutput(range), unit: 'percent' };
+}

@@ -1,5 +1,4 @@
 import type { IndicatorParameter } from '../indicator-definition';
-import { computeEma, computeSma } from '../kernels';
 
 export const MAX_PERIOD = 500;
 
@@ -25,20 +24,6 @@ export function defineMultiplier(defaultValue: number, label = 'Multiplier'): In
   return defineDecimal(defaultValue, label, 0.1, 20);
 }
 
-export function defineAverageType(defaultChoice: 'SMA' | 'EMA'): IndicatorParameter {
-  const choices = ['SMA', 'EMA'];
-  return {
-    label: 'Average type',
-    defaultValue: choices.indexOf(defaultChoice),
-    min: 0,
-    max: choices.length - 1,
-    isInteger: true,
-    isOptional: true,
-    choices,
-  };
-}
-
-/** Returns the kernel for a value of the `defineAverageType` parameter. */
-export function getAverageKernel(averageType: number): typeof computeSma {
-  return averageType === 0 ? computeSma : computeEma;
+export function defineFastAndSlowPeriods(fast: number, slow: number): IndicatorParameter[] {
+  return [definePeriod(fast, 'Fast period'), definePeriod(slow, 'Slow period')];
 }

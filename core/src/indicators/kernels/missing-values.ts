@@ -34,3 +34,17 @@ export function scatterValues(
   for (let index = 0; index < indexes.length; index++) result[indexes[index]] = values[index];
   return result;
 }
+
+/** Returns a copy of `values` whose elements before `startIndex` are NaN. */
+export function maskBefore(values: Float64Array, startIndex: number): Float64Array {
+  return values.slice().fill(NaN, 0, startIndex);
+}
+
+/** Replaces each NaN with the latest value before it. */
+export function fillForward(values: Float64Array): Float64Array {
+  const result = values.slice();
+  for (let index = 1; index < result.length; index++) {
+    if (Number.isNaN(result[index])) result[index] = result[index - 1];
+  }
+  return result;
+}

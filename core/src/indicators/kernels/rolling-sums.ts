@@ -70,6 +70,32 @@ export function computeWma(values: Float64Array, period: number): Float64Array {
   return result;
 }
 
+/** Weights each value by its bar's volume. A window without volume gives NaN. */
+export function computeVwma(
+  values: Float64Array,
+  volume: Float64Array,
+  period: number,
+): Float64Array {
+  const { length } = values;
+  const result = new Float64Array(length).fill(NaN, 0, period - 1);
+  const totalVolume = computeRollingSum(volume, period);
+  const suffixSums = new Float64Array(period);
+  for (let start = period - 1; start < length; start += period) {
+    const anchor = values[start];
+    for (let count = 1, sum = 0; count < period; count++) {
+      sum += (values[start - count] - anchor) * volume[start - count];
+      suffixSums[count] = sum;
+    }
+    const blockLength = Math.min(period, length - start);
+    for (let offset = 0, sum = 0; offset < blockLength; offset++) {
+      const index = start + offset;
+      sum += (values[index] - anchor) * volume[index];
+      result[index] = anchor + (sum + suffixSums[period - 1 - offset]) / totalVolume[index];
+    }
+  }
+  return result;
+}
+
 /** Returns the population variance of each window. */
 export function computeVariance(values: Float64Array, period: number): Float64Array {
   const { length } = values;
