@@ -15,10 +15,9 @@ import {
   subtractSeries,
 } from '../kernels';
 
-/** Returns the EMA plus `factor` times its own lag. A `factor` of 1 gives the usual DEMA. */
-export function computeDema(values: Float64Array, period: number, factor = 1): Float64Array {
+export function computeDema(values: Float64Array, period: number): Float64Array {
   const ema = computeEma(values, period);
-  return addScaledSeries(ema, subtractSeries(ema, computeEma(ema, period)), factor);
+  return addSeries(ema, subtractSeries(ema, computeEma(ema, period)));
 }
 
 export function computeTema(values: Float64Array, period: number): Float64Array {
@@ -27,9 +26,21 @@ export function computeTema(values: Float64Array, period: number): Float64Array 
   return addScaledSeries(computeEma(double, period), subtractSeries(single, double), 3);
 }
 
+/** Combines the third to sixth of six chained EMAs, with coefficients that add up to 1. */
 export function computeT3(values: Float64Array, period: number, factor: number): Float64Array {
-  const applyDema = (series: Float64Array): Float64Array => computeDema(series, period, factor);
-  return applyDema(applyDema(applyDema(values)));
+  const laterCoefficients = [
+    -3 * factor * (1 + factor) ** 2,
+    3 * factor ** 2 * (1 + factor),
+    -(factor ** 3),
+  ];
+  const third = computeEma(computeEma(computeEma(values, period), period), period);
+  let result = third;
+  let ema = third;
+  for (const coefficient of laterCoefficients) {
+    ema = computeEma(ema, period);
+    result = addScaledSeries(result, subtractSeries(ema, third), coefficient);
+  }
+  return result;
 }
 
 export function computeTrima(values: Float64Array, period: number): Float64Array {
