@@ -1,3 +1,16 @@
-export * from './condition-schema';
+export * from './analysis/impossible-conditions';
 export * from './condition-tree';
+export * from './describe';
+export type { SuggestionOptions } from './editor/completions';
+export * from './editor/parameter-hint';
+export * from './editor/suggestions';
+export * from './editor/tree-edits';
+export { COMPARATOR_TEXT, formatCondition, formatConditionGroup, formatOperand } from './format';
 export { MAX_CONDITION_LENGTH, MAX_CONDITIONS, MAX_GROUP_DEPTH, MAX_OFFSET } from './limits';
+export { createIndicatorRef, normalizeCondition, normalizeConditionGroup } from './normalize';
+export * from './text/parse';
+export type { ParseOptions } from './text/parse-options';
+export type { TextError, TextRange } from './text/text-error';
+export { findConditionProblem } from './validation/condition-problems';
+export * from './validation/condition-schema';
+export { findExceededSizeLimit } from './validation/size-guard';

@@ -3,6 +3,9 @@ export const MAX_GROUP_DEPTH = 4;
 export const MAX_CONDITION_LENGTH = 300;
 export const MAX_OFFSET = 500;
 
+/** The text of a whole group, with room for the connective and brackets around each condition. */
+export const MAX_TEXT_LENGTH = MAX_CONDITIONS * (MAX_CONDITION_LENGTH + 20);
+
 /**
  * Firestore allows field paths of 20 segments. A document may hold the root group at segment 3,
  * each group level adds 2 (`items`, index), and so does a parameter (`params`, index).

@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
-import { instrumentIdSchema, operandTimeframeSchema, type Timeframe } from '../market';
-
+import { instrumentIdSchema, operandTimeframeSchema, type Timeframe } from '../../market';
 import {
   BINARY_OPERATORS,
   COMPARATORS,
@@ -12,9 +11,11 @@ import {
   listConditionEntries,
   type Operand,
   UNARY_OPERATORS,
-} from './condition-tree';
+} from '../condition-tree';
+import { normalizeCondition } from '../normalize';
+
+import { findConditionProblem, findTimeframeProblems } from './condition-problems';
 import { findExceededSizeLimit } from './size-guard';
-import { findTimeframeProblems } from './timeframe-check';
 
 const MAX_NAME_LENGTH = 60;
 const MAX_PARAM_COUNT = 20;
@@ -71,29 +72,44 @@ function createFieldIssue(path: ItemPath, message: string): FieldIssue {
 
 function findGroupIssues(group: ConditionGroup, path: ItemPath): FieldIssue[] {
   if (group.items.length === 0) return [createFieldIssue(path, 'Add at least one condition')];
-  return group.items.flatMap((item, index) =>
-    isConditionGroup(item) ? findGroupIssues(item, [...path, index]) : [],
-  );
+  return group.items.flatMap((item, index) => {
+    if (isConditionGroup(item)) return findGroupIssues(item, [...path, index]);
+    const problem = findConditionProblem(item);
+    return problem ? [createFieldIssue([...path, index], problem.message)] : [];
+  });
 }
 
+function normalizeLeaves({ op, items }: ConditionGroup): ConditionGroup {
+  return {
+    op,
+    items: items.map((item) =>
+      isConditionGroup(item) ? normalizeLeaves(item) : normalizeCondition(item),
+    ),
+  };
+}
+
+/**
+ * Outputs each condition in canonical form. Groups keep their structure, so that the path of a
+ * later issue still addresses the row in the editor.
+ */
 export const conditionGroupSchema: z.ZodType<ConditionGroup, ConditionGroup> = z
   .custom<ConditionGroup>()
   .superRefine((value, context) => {
     const message = findExceededSizeLimit(value);
     if (message) context.addIssue({ code: 'custom', message });
   })
-  .pipe(
-    groupShapeSchema.superRefine((group, context) => {
-      for (const issue of findGroupIssues(group, []))
-        context.addIssue({ code: 'custom', ...issue });
-    }),
-  );
+  .pipe(groupShapeSchema)
+  .transform((group, context) => {
+    const issues = findGroupIssues(group, []);
+    for (const issue of issues) context.addIssue({ code: 'custom', ...issue });
+    return issues.length > 0 ? z.NEVER : normalizeLeaves(group);
+  });
 
-/** Finds the conditions that read a time frame shorter than the strategy's or scanner's. */
+/** Finds the conditions of a valid group that a strategy or scanner on `timeframe` cannot read. */
 export function findTimeframeIssues(group: ConditionGroup, timeframe: Timeframe): FieldIssue[] {
-  return listConditionEntries(group).flatMap(({ condition, path }) =>
-    findTimeframeProblems(condition, timeframe).map(({ message }) =>
-      createFieldIssue(path, message),
-    ),
+  return listConditionEntries(group).flatMap(({ condition: { left, right }, path }) =>
+    [left, right]
+      .flatMap((operand) => findTimeframeProblems(operand, timeframe))
+      .map(({ message }) => createFieldIssue(path, message)),
   );
 }

@@ -1,4 +1,4 @@
-import { LIMIT_MESSAGES, MAX_CONDITIONS, MAX_GROUP_DEPTH, MAX_OPERAND_DEPTH } from './limits';
+import { LIMIT_MESSAGES, MAX_CONDITIONS, MAX_GROUP_DEPTH, MAX_OPERAND_DEPTH } from '../limits';
 
 const CHILD_OPERAND_KEYS = ['left', 'right', 'operand', 'source'] as const;
 

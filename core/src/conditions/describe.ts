@@ -1,0 +1,142 @@
+import { upperFirst } from 'es-toolkit';
+
+import { getIndicator, type IndicatorDefinition } from '../indicators';
+import type { OperandTimeframe } from '../market';
+
+import { formatCalendarConstant } from './calendar-constants';
+import {
+  type Comparator,
+  type Condition,
+  type ConditionGroup,
+  type ConditionItem,
+  type IndicatorRef,
+  isConditionGroup,
+  isIndicatorRef,
+  type Operand,
+} from './condition-tree';
+import { formatParams, type Notation, renderOperand } from './format';
+import { findMainOutput, getRefOutput, hasUnit } from './indicator-ref';
+import { formatInstrument } from './instrument-text';
+
+export const COMPARATOR_PHRASES: Readonly<Record<Comparator, string>> = {
+  gt: 'is above',
+  gte: 'is at or above',
+  lt: 'is below',
+  lte: 'is at or below',
+  eq: 'equals',
+  crossAbove: 'crosses above',
+  crossBelow: 'crosses below',
+};
+
+const CALENDAR_COMPARATOR_PHRASES: Readonly<Record<Comparator, string>> = {
+  gt: 'is after',
+  gte: 'is not before',
+  lt: 'is before',
+  lte: 'is not after',
+  eq: 'is',
+  crossAbove: 'passes',
+  crossBelow: 'starts again before',
+};
+
+export const TIMEFRAME_ADJECTIVES: Readonly<Record<OperandTimeframe, string>> = {
+  '1m': '1-minute',
+  '5m': '5-minute',
+  '15m': '15-minute',
+  '30m': '30-minute',
+  '1h': 'hourly',
+  '1D': 'daily',
+  '1W': 'weekly',
+  '1M': 'monthly',
+};
+
+/** Keeps abbreviations such as `R1` and `%K` as they are. */
+function lowerCaseWords(text: string): string {
+  return text.replace(/\b[A-Z][a-z]+/g, (word) => word.toLowerCase());
+}
+
+function describeName({ shortName, name, category }: IndicatorDefinition): string {
+  const isAbbreviation = shortName === shortName.toUpperCase();
+  if (isAbbreviation) return shortName;
+  return category === 'price' || category === 'session' ? `the ${lowerCaseWords(name)}` : name;
+}
+
+function describeSeries({ instrument, offset = 0, timeframe }: IndicatorRef): string {
+  return [
+    instrument ? ` of ${formatInstrument(instrument)}` : '',
+    offset > 0 ? ` ${offset} ${offset === 1 ? 'bar' : 'bars'} ago` : '',
+    timeframe ? ` on the ${TIMEFRAME_ADJECTIVES[timeframe]} chart` : '',
+  ].join('');
+}
+
+/** Brackets keep a source's own qualifiers apart from those of the indicator that reads it. */
+function describeSource(source: Operand): string {
+  const isSimple = isIndicatorRef(source) && describeSeries(source) === '';
+  return isSimple ? describeOperand(source) : `(${describeOperand(source)})`;
+}
+
+function describeIndicator(ref: IndicatorRef): string {
+  const definition = getIndicator(ref.key);
+  const output = getRefOutput(ref);
+  const params = formatParams(ref);
+  return [
+    output === findMainOutput(definition) ? '' : `the ${lowerCaseWords(output.label)} of `,
+    describeName(definition),
+    params.length > 0 ? `(${params.join(', ')})` : '',
+    ref.source === undefined ? '' : ` of ${describeSource(ref.source)}`,
+  ].join('');
+}
+
+const SENTENCE_NOTATION: Notation = {
+  number: (value) => value.toLocaleString('en-IN', { maximumSignificantDigits: 15 }),
+  indicator: (ref) => describeIndicator(ref) + describeSeries(ref),
+  add: (left, right) => `${left} plus ${right}`,
+  subtract: (left, right) => `${left} minus ${right}`,
+  multiply: (left, right) => `${left} times ${right}`,
+  divide: (left, right) => `${left} divided by ${right}`,
+  min: (left, right) => `the lower of (${left}, ${right})`,
+  max: (left, right) => `the higher of (${left}, ${right})`,
+  negate: (operand) => `minus ${operand}`,
+  abs: (operand) => `the absolute value of (${operand})`,
+};
+
+/** Returns a noun phrase: "the high 1 bar ago". */
+export function describeOperand(operand: Operand): string {
+  return renderOperand(operand, SENTENCE_NOTATION);
+}
+
+function describeComparison({ left, comparator, right }: Condition): string {
+  if (isIndicatorRef(left) && hasUnit(left, 'flag') && comparator === 'gt' && right === 0) {
+    const { instrument, ...ref } = left;
+    const location = instrument ? ` in ${formatInstrument(instrument)}` : '';
+    const verb = ref.offset ? 'formed' : 'forms';
+    return `the ${describeIndicator(ref)} pattern ${verb}${location}${describeSeries(ref)}`;
+  }
+  const leftConstant = formatCalendarConstant(left, right);
+  const rightConstant = formatCalendarConstant(right, left);
+  const phrases =
+    (leftConstant ?? rightConstant) ? CALENDAR_COMPARATOR_PHRASES : COMPARATOR_PHRASES;
+  return [
+    leftConstant ?? describeOperand(left),
+    phrases[comparator],
+    rightConstant ?? describeOperand(right),
+  ].join(' ');
+}
+
+/** Returns a clause that can follow "when". */
+export function describeAsClause(item: ConditionItem): string {
+  if (!isConditionGroup(item)) return describeComparison(item);
+  return item.items
+    .map((child) =>
+      isConditionGroup(child) ? `(${describeAsClause(child)})` : describeAsClause(child),
+    )
+    .join(` ${item.op} `);
+}
+
+/** Returns a sentence without a full stop: "The close is above the high 1 bar ago". */
+export function describeCondition(condition: Condition): string {
+  return upperFirst(describeAsClause(condition));
+}
+
+export function describeConditionGroup(group: ConditionGroup): string {
+  return upperFirst(describeAsClause(group));
+}

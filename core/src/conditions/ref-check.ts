@@ -1,6 +1,0 @@
-import type { IndicatorRef } from './condition-tree';
-
-export interface RefProblem {
-  ref: IndicatorRef;
-  message: string;
-}

@@ -1,0 +1,145 @@
+import { EOF, type IToken } from 'chevrotain';
+
+import { type IndicatorDefinition, INDICATORS } from '../../indicators';
+import { LIMIT_MESSAGES } from '../limits';
+import { describeOutputChoice } from '../validation/condition-problems';
+
+import { appendSuggestion, findNearestName, type NameCandidate } from './nearest-name';
+import { INSTRUMENT_ADVICE, TIMEFRAME_ADVICE } from './read-qualifiers';
+import { ParseError, type TextRange } from './text-error';
+import {
+  endsWithOperand,
+  expectsInstrument,
+  findQualifiedIndicator,
+  hasComparator,
+  hasOpenBracket,
+} from './token-context';
+import { getTokenRange, isToken } from './token-utils';
+import * as Tokens from './tokens';
+import { listIndicatorNames, listOutputNames } from './vocabulary';
+
+const WORDS_AFTER_OPERAND = [
+  'above',
+  'below',
+  'crosses above',
+  'crosses below',
+  'greater than',
+  'less than',
+  'equals',
+  'between',
+  'and',
+  'or',
+];
+
+function listOutputCandidates(
+  definition: IndicatorDefinition | undefined,
+  prefix = '',
+): NameCandidate[] {
+  if (!definition || definition.outputs.length === 1) return [];
+  return definition.outputs.map((output) => ({
+    text: prefix + output.field,
+    names: listOutputNames(output),
+  }));
+}
+
+function listNameCandidates(precedingTokens: IToken[]): NameCandidate[] {
+  const outputs = listOutputCandidates(findQualifiedIndicator(precedingTokens));
+  if (isToken(precedingTokens.at(-1), Tokens.Dot)) return outputs;
+  if (endsWithOperand(precedingTokens)) {
+    return [...outputs, ...WORDS_AFTER_OPERAND.map((text) => ({ text, names: [text] }))];
+  }
+  return [
+    ...INDICATORS.map((definition) => ({
+      text: definition.shortName,
+      names: listIndicatorNames(definition),
+    })),
+    ...INDICATORS.flatMap((definition) =>
+      listOutputCandidates(definition, `${definition.shortName}.`),
+    ),
+  ];
+}
+
+/** The misspelt name may extend past the token: `crosses abve`, `r1`. */
+function findMisspelling(
+  word: IToken,
+  precedingTokens: IToken[],
+  text: string,
+): ParseError | undefined {
+  const candidates = listNameCandidates(precedingTokens);
+  const remainingText = text.slice(word.startOffset);
+  const phrases = [/^[a-z]+/i, /^[a-z]+\d+/i, /^[a-z]+ +[a-z]+/i].flatMap(
+    (pattern) => pattern.exec(remainingText)?.[0] ?? [],
+  );
+  const nearest = findNearestName(phrases, candidates);
+  if (!nearest) return undefined;
+  return new ParseError(
+    appendSuggestion(`"${nearest.typedName}" is not recognised`, nearest.text),
+    { start: word.startOffset, end: word.startOffset + nearest.typedName.length },
+    nearest.text,
+  );
+}
+
+/** Explains input that has an obvious intent, but no single meaning in the language. */
+function explainUnsupportedToken(
+  token: IToken,
+  previousToken: IToken | undefined,
+): string | undefined {
+  if (isToken(token, Tokens.Not)) {
+    return 'There is no "not". Use the opposite comparison, like <= in place of "not above"';
+  }
+  if (/^cross(es|ed|ing)?$/i.test(token.image)) return 'Write "crosses above" or "crosses below"';
+  if (token.image === '[') return `${LIMIT_MESSAGES.offset}, like close[1]`;
+  if (/^["“”'‘’]$/.test(token.image)) return 'Add the closing quote';
+  if (!isToken(previousToken, Tokens.PlainNumber)) return undefined;
+  if (/^(m|mn|millions?|b|bn)$/i.test(token.image)) {
+    return 'Write an amount in full or in lakhs, like 10 lakh, and a time frame after "on"';
+  }
+  if (/^(day|week|month|year)s?$/i.test(token.image)) {
+    return 'Count in bars, like SMA(200) on 1D, Highest(high, 52) on 1W or close[2]';
+  }
+  return undefined;
+}
+
+function explainExpectedToken(token: IToken, precedingTokens: IToken[]): string {
+  const previousToken = precedingTokens.at(-1);
+  const definition = findQualifiedIndicator(precedingTokens);
+  if (isToken(previousToken, Tokens.On)) return TIMEFRAME_ADVICE;
+  if (expectsInstrument(precedingTokens)) return INSTRUMENT_ADVICE;
+  if (definition && isToken(previousToken, Tokens.Dot)) return describeOutputChoice(definition);
+  if (isToken(token, Tokens.UnknownWord, Tokens.UnknownCharacter)) {
+    return `"${token.image}" is not recognised`;
+  }
+  if (!endsWithOperand(precedingTokens)) {
+    return previousToken
+      ? `Add a price, an indicator or a number after "${previousToken.image}"`
+      : 'Start with a price or an indicator, like RSI(14) < 30';
+  }
+  if (isToken(token, EOF, Tokens.AnyComparator) && hasOpenBracket(precedingTokens)) {
+    return 'Add the closing bracket';
+  }
+  if (isToken(token, EOF)) return 'Give both ends of the range, like between 40 and 60';
+  if (isToken(token, Tokens.CloseBracket)) return 'This bracket has no opening bracket';
+  if (isToken(token, Tokens.AnyComparator)) {
+    return 'A condition has one comparison. Join two with "and", or use "between"';
+  }
+  return hasComparator(precedingTokens)
+    ? `Add "and", "or" or one of + - * / before "${token.image}"`
+    : `Add a comparison, like > or <, before "${token.image}"`;
+}
+
+/** Explains why the grammar does not allow `token`, which is one of `tokens` or the end of input. */
+export function createSyntaxError(token: IToken, tokens: IToken[], text: string): ParseError {
+  const isAtEnd = isToken(token, EOF);
+  const precedingTokens = isAtEnd ? tokens : tokens.slice(0, tokens.indexOf(token));
+  const range: TextRange = isAtEnd
+    ? { start: text.length, end: text.length }
+    : getTokenRange(token);
+
+  const explanation = explainUnsupportedToken(token, precedingTokens.at(-1));
+  const misspelling = isToken(token, Tokens.UnknownWord)
+    ? findMisspelling(token, precedingTokens, text)
+    : undefined;
+  // `crosses abve` is a misspelling, but `crosses` alone has no nearest direction.
+  if (misspelling && (!explanation || misspelling.detail.end > range.end)) return misspelling;
+  return new ParseError(explanation ?? explainExpectedToken(token, precedingTokens), range);
+}

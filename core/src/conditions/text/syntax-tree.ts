@@ -1,0 +1,76 @@
+import type { IToken } from 'chevrotain';
+
+import type { BinaryOperator, Comparator, ConditionGroup } from '../condition-tree';
+
+import type { TextRange } from './text-error';
+
+/** What may follow an indicator's name or a bracketed expression, in any order. */
+export interface Qualifiers {
+  args?: SyntaxNode[];
+  output?: IToken;
+  offset?: IToken;
+  timeframe?: IToken;
+  instrument?: IToken;
+}
+
+export interface LiteralNode extends TextRange {
+  kind: 'literal';
+  token: IToken;
+}
+
+export interface IndicatorNode extends TextRange {
+  kind: 'indicator';
+  name: IToken;
+  /** The `200` of `200 EMA`. */
+  leadingNumber?: IToken;
+  qualifiers: Qualifiers;
+}
+
+/** A bracketed expression with qualifiers: `(high - low)[1]`. */
+export interface QualifiedNode extends TextRange {
+  kind: 'qualified';
+  operand: SyntaxNode;
+  qualifiers: Qualifiers;
+}
+
+export interface FunctionNode extends TextRange {
+  kind: 'function';
+  name: IToken;
+  args: SyntaxNode[];
+}
+
+interface NegationNode extends TextRange {
+  kind: 'negation';
+  operand: SyntaxNode;
+}
+
+export interface ArithmeticNode extends TextRange {
+  kind: 'arithmetic';
+  operator: BinaryOperator;
+  left: SyntaxNode;
+  right: SyntaxNode;
+}
+
+export interface ComparisonNode extends TextRange {
+  kind: 'comparison';
+  comparator: Comparator;
+  left: SyntaxNode;
+  right: SyntaxNode;
+}
+
+interface GroupNode extends TextRange {
+  kind: 'group';
+  op: ConditionGroup['op'];
+  items: SyntaxNode[];
+}
+
+/** Conditions and operands share one node type, because a `(` can open either. */
+export type SyntaxNode =
+  | LiteralNode
+  | IndicatorNode
+  | QualifiedNode
+  | FunctionNode
+  | NegationNode
+  | ArithmeticNode
+  | ComparisonNode
+  | GroupNode;
