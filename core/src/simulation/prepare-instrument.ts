@@ -1,0 +1,126 @@
+import { computeBarCloseTimes, sliceClosedBars } from '../bars';
+import { getTradingRestriction } from '../brokers';
+import type { MarketSchedule } from '../calendar';
+import { CallError } from '../calls';
+import type { InstrumentEvaluation } from '../evaluation';
+import {
+  type Candles,
+  type Instrument,
+  type InstrumentId,
+  isIntraday,
+  MINUTE_MS,
+  sliceCandles,
+  sliceCandlesByTime,
+  type Timeframe,
+} from '../market';
+import type { StrategyRules } from '../strategies';
+
+import { buildSteps } from './build-steps';
+import { type ContractRoll, type ExpiryRecord, listContractRolls } from './contract-rolls';
+import { addCloseTimes, type TimedCandles } from './timed-candles';
+import { isInsideWindow, parseWindow } from './trading-window';
+
+/** What a run can see. Every id is as the strategy or its conditions state it. */
+export interface SimulationMarket {
+  /** Nothing that closes later is read. */
+  asOf: number;
+  getSchedule: (instrumentId: InstrumentId) => MarketSchedule;
+  /** With warm-up history. Open trades are followed on the `1m` candles wherever there are any. */
+  getCandles: (instrumentId: InstrumentId, timeframe: Timeframe) => Candles | undefined;
+  /** Returns the instrument, or the contract that a dynamic one resolves to. Undefined leaves it out. */
+  getContract: (instrumentId: InstrumentId) => Instrument | undefined;
+  /** Must return a record if, and only if, the candles are a continuous history of several contracts. */
+  getExpiryRecord?: (instrumentId: InstrumentId) => ExpiryRecord | undefined;
+}
+
+export type SignalSource = Pick<InstrumentEvaluation, 'bars' | 'computeSignals'>;
+
+/** All that the simulator reads of one instrument. It does not depend on stops, targets or sizing. */
+export interface PreparedInstrument {
+  instrumentId: InstrumentId;
+  contract: Instrument;
+  lotSize: number;
+  expiryRecord: ExpiryRecord | undefined;
+  rolls: readonly ContractRoll[];
+  /** Closed bars of the strategy's time frame, without warm-up history. */
+  bars: TimedCandles;
+  steps: TimedCandles;
+  /** Ascending indices into `bars` where the entry condition is true, inside the window. */
+  entryBarIndices: readonly number[];
+  /** Ascending indices into `bars` where the exit condition is true. */
+  exitBarIndices: readonly number[];
+}
+
+function listSignalIndices(signals: Uint8Array): number[] {
+  const indices: number[] = [];
+  for (let index = 0; index < signals.length; index++) {
+    if (signals[index] !== 0) indices.push(index);
+  }
+  return indices;
+}
+
+/** Returns the indices of the non-zero `signals` whose bars close inside the trading window. */
+export function listEntryBarIndices(
+  signals: Uint8Array,
+  bars: TimedCandles,
+  rules: StrategyRules,
+): number[] {
+  const indices = listSignalIndices(signals);
+  if (indices.length === 0 || !isIntraday(rules.timeframe)) return indices;
+  const window = parseWindow(rules);
+  return indices.filter((index) => isInsideWindow(window, bars.closeTime[index]));
+}
+
+function requireLotSize(contract: Instrument): number {
+  const restriction = getTradingRestriction(null, contract);
+  if (restriction !== null) throw new CallError('invalid', restriction);
+  if (contract.lotSize === null) throw new Error(`lotSize of ${contract.id} is null`);
+  return contract.lotSize;
+}
+
+interface PreparationInput {
+  rules: StrategyRules;
+  market: SimulationMarket;
+  instrumentId: InstrumentId;
+  contract: Instrument;
+  signalSource: SignalSource;
+  /** Bars that close before this only warm up the indicators. */
+  startTime: number;
+}
+
+export function prepareInstrument(input: PreparationInput): PreparedInstrument {
+  const { rules, market, instrumentId, contract, signalSource, startTime } = input;
+  const { timeframe, entry, exit } = rules;
+  const schedule = market.getSchedule(instrumentId);
+  const expiryRecord = market.getExpiryRecord?.(instrumentId);
+
+  const warmUpBarCount = sliceClosedBars(signalSource.bars, timeframe, schedule, startTime - 1).time
+    .length;
+  const candles = sliceCandles(signalSource.bars, warmUpBarCount);
+  const bars = addCloseTimes(candles, computeBarCloseTimes(candles, timeframe, schedule));
+  const entrySignals = signalSource.computeSignals(entry).subarray(warmUpBarCount);
+  const exitSignals = exit && signalSource.computeSignals(exit).subarray(warmUpBarCount);
+
+  return {
+    instrumentId,
+    contract,
+    lotSize: requireLotSize(contract),
+    expiryRecord,
+    rolls: listContractRolls(contract, expiryRecord, rules, schedule, startTime),
+    bars,
+    steps: prepareSteps(input, bars),
+    entryBarIndices: listEntryBarIndices(entrySignals, bars, rules),
+    exitBarIndices: exitSignals ? listSignalIndices(exitSignals) : [],
+  };
+}
+
+function prepareSteps(
+  { rules, market, instrumentId, startTime }: PreparationInput,
+  bars: TimedCandles,
+): TimedCandles {
+  const minutes = rules.timeframe === '1m' ? undefined : market.getCandles(instrumentId, '1m');
+  if (!minutes) return bars;
+  const firstStepTime = Math.min(startTime, bars.time.at(0) ?? startTime);
+  const firstUnclosedStepTime = Math.floor(market.asOf / MINUTE_MS) * MINUTE_MS;
+  return buildSteps(bars, sliceCandlesByTime(minutes, firstStepTime, firstUnclosedStepTime));
+}
