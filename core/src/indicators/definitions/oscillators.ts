@@ -1,5 +1,6 @@
-import { computeRange, computeSignedBody, computeTypicalPrice } from '../formulas/bar-prices';
+import { computeSignedBody, computeTypicalPrice } from '../formulas/bar-prices';
 import {
+  computeBalanceOfPower,
   computeCci,
   computePositiveShare,
   computeRelativeVigor,
@@ -189,8 +190,6 @@ export const OSCILLATORS: readonly IndicatorDefinition[] = [
     description: "The move from open to close as a share of the bar's range, from -1 to 1.",
     outputs: [defineValueOutput(SIGNED_UNIT_RANGE)],
     warmUp: () => 0,
-    formula: (candles) => ({
-      value: divideSeries(computeSignedBody(candles), computeRange(candles), { neutral: 0 }),
-    }),
+    formula: (candles) => ({ value: computeBalanceOfPower(candles) }),
   }),
 ];

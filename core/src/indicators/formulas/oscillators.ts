@@ -129,3 +129,13 @@ export function computeRelativeVigor(
   );
   return { value, signal: computeWeightedMean(value, SYMMETRIC_WEIGHTS) };
 }
+
+export function computeBalanceOfPower({ open, high, low, close }: Candles): Float64Array {
+  const result = new Float64Array(close.length);
+  for (let index = 0; index < result.length; index++) {
+    const range = high[index] - low[index];
+    // A future's settlement price can differ from its open on a bar without range.
+    if (range > 0) result[index] = (close[index] - open[index]) / range;
+  }
+  return result;
+}

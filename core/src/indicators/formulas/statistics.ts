@@ -70,7 +70,11 @@ export function computeLatestSwing(
   const result = new Float64Array(values.length);
   let swing = NaN;
   for (let index = 0; index < values.length; index++) {
-    if (barsSinceExtreme[index] === sideLength) swing = values[index - sideLength];
+    // A plateau that reaches the window's start may be a pause in a trend, not a swing.
+    const isSwing =
+      barsSinceExtreme[index] === sideLength &&
+      values[index - sideLength] !== values[index - 2 * sideLength];
+    if (isSwing) swing = values[index - sideLength];
     result[index] = swing;
   }
   return result;
