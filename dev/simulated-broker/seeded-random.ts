@@ -1,23 +1,28 @@
 import { hash } from 'node:crypto';
 
 import { uniformFloat32 } from 'pure-rand/distribution/uniformFloat32';
-import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
+import { xoroshiro128plusFromState } from 'pure-rand/generator/xoroshiro128plus';
 
-export interface Random {
-  /** Returns a value in [0, 1). */
-  nextUniform: () => number;
-  /** Returns a nearly normal value with mean 0 and variance 1, bounded to ±3. */
-  nextNormal: () => number;
-}
+const STATE_BYTE_OFFSETS = [0, 4, 8, 12];
 
 /** The same `seedKey` always gives the same sequence. */
-export function createRandom(seedKey: string): Random {
-  const generator = xoroshiro128plus(hash('sha1', seedKey, 'buffer').readInt32LE());
-  // The generator's first outputs mirror its seed.
-  generator.jump();
-  const nextUniform = (): number => uniformFloat32(generator);
-  return {
-    nextUniform,
-    nextNormal: () => 2 * (nextUniform() + nextUniform() + nextUniform()) - 3,
-  };
+export class SeededRandom {
+  private readonly generator: ReturnType<typeof xoroshiro128plusFromState>;
+
+  constructor(seedKey: string) {
+    const digest = hash('sha1', seedKey, 'buffer');
+    this.generator = xoroshiro128plusFromState(
+      STATE_BYTE_OFFSETS.map((offset) => digest.readInt32LE(offset)),
+    );
+  }
+
+  /** Returns a value in [0, 1). */
+  drawUniform(): number {
+    return uniformFloat32(this.generator);
+  }
+
+  /** Returns a nearly normal value with mean 0 and variance 1, bounded to ±3. */
+  drawNormal(): number {
+    return 2 * (this.drawUniform() + this.drawUniform() + this.drawUniform()) - 3;
+  }
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createRandom, type Random } from '../seeded-random';
+import { SeededRandom } from '../seeded-random';
 
 import { matchesScope, type RequestScope, requestScopeSchema } from './request-scope';
 
@@ -33,13 +33,13 @@ export const faultSchema = requestScopeSchema.extend({
 export type Fault = z.infer<typeof faultSchema>;
 
 export class FaultInjector {
-  private activeFaults: { fault: Fault; remainingCount: number; random: Random }[] = [];
+  private activeFaults: { fault: Fault; remainingCount: number; random: SeededRandom }[] = [];
 
   addFault(fault: Fault): void {
     this.activeFaults.push({
       fault,
       remainingCount: fault.count ?? (fault.probability === undefined ? 1 : Infinity),
-      random: createRandom(`${fault.kind}:${fault.seed}`),
+      random: new SeededRandom(`${fault.kind}:${fault.seed}`),
     });
   }
 
@@ -54,7 +54,7 @@ export class FaultInjector {
         fault.kind === kind &&
         remainingCount > 0 &&
         matchesScope(fault, request) &&
-        random.nextUniform() < (fault.probability ?? 1),
+        random.drawUniform() < (fault.probability ?? 1),
     );
     if (activeFault) activeFault.remainingCount--;
     return activeFault?.fault;

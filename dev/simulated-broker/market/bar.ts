@@ -10,6 +10,11 @@ export interface Bar {
   volume: number;
 }
 
+/** Several times faster than `flat` on long arrays. */
+export function concatBars(parts: Bar[][]): Bar[] {
+  return new Array<Bar>().concat(...parts);
+}
+
 /** Merges consecutive `bars` for which `getGroupStart` returns the same time. */
 export function groupBars(bars: readonly Bar[], getGroupStart: (time: number) => number): Bar[] {
   const groups: Bar[] = [];

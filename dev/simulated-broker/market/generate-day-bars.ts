@@ -1,9 +1,9 @@
 import { DAY_MS, getDayNumber, getDayStart } from '@candlewright/core/market';
 import { range, sumBy } from 'es-toolkit';
 
-import { createRandom } from '../seeded-random';
+import { SeededRandom } from '../seeded-random';
 
-import type { Bar } from './bar';
+import { type Bar, concatBars } from './bar';
 import { getSchedule, type Listing, roundToTick } from './listing';
 import {
   ANCHOR_BLOCK_INDEX,
@@ -31,10 +31,15 @@ export function generateDayBars(
   startTime: number,
   endTime: number,
 ): Bar[] {
-  const getBlockIndex = (time: number): number => Math.floor(getDayNumber(time) / BLOCK_DAYS);
-  return range(getBlockIndex(startTime), getBlockIndex(endTime - 1) + 1)
-    .flatMap((blockIndex) => generateBlock(listing, model, blockIndex))
-    .filter(({ time }) => startTime <= time && time < endTime);
+  if (startTime >= endTime) return [];
+  const blocks = range(getBlockIndex(startTime), getBlockIndex(endTime - 1) + 1).map((blockIndex) =>
+    generateBlock(listing, model, blockIndex),
+  );
+  return concatBars(blocks).filter(({ time }) => startTime <= time && time < endTime);
+}
+
+function getBlockIndex(time: number): number {
+  return Math.floor(getDayNumber(time) / BLOCK_DAYS);
 }
 
 function getBlockStart(blockIndex: number): number {
@@ -53,18 +58,20 @@ function generateBlock(listing: Listing, model: PriceModel, blockIndex: number):
     sumBy(factorLevels, (factor) => factor[index]),
   );
   const volatility = Math.hypot(...model.factors.map((factor) => factor.dailyVolatility));
-  const random = createRandom(`${listing.name}:days:${blockIndex}`);
+  const random = new SeededRandom(`${listing.name}:days:${blockIndex}`);
+  const drawWick = (): number => (0.1 + 0.35 * Math.abs(random.drawNormal())) * volatility;
+  const anchorTime = getBlockStart(ANCHOR_BLOCK_INDEX);
+  const toPrice = (level: number): number =>
+    roundToTick(model.approximatePrice * Math.exp(level), listing.tickSize);
 
   return dayStarts.map((time, dayIndex) => {
-    const close = levels[dayIndex + 1];
-    const change = close - levels[dayIndex];
+    const trend = (model.yearlyGrowth * (time - anchorTime)) / YEAR_MS + getCarry(listing, time);
+    const previousClose = trend + levels[dayIndex];
+    const close = trend + levels[dayIndex + 1];
+    const change = close - previousClose;
     const moveSize = Math.abs(change) / volatility;
     const gapShare = moveSize > NEWS_THRESHOLD ? 0.7 : 0.2;
-    const open = levels[dayIndex] + change * gapShare + random.nextNormal() * volatility * 0.25;
-    const drawWick = (): number => (0.1 + 0.35 * Math.abs(random.nextNormal())) * volatility;
-    const trendPrice = getTrendPrice(listing, model, time);
-    const toPrice = (level: number): number =>
-      roundToTick(trendPrice * Math.exp(level), listing.tickSize);
+    const open = previousClose + change * gapShare + random.drawNormal() * volatility * 0.25;
     return {
       time,
       open: toPrice(open),
@@ -72,16 +79,14 @@ function generateBlock(listing: Listing, model: PriceModel, blockIndex: number):
       low: toPrice(Math.min(open, close) - drawWick()),
       close: toPrice(close),
       volume: Math.round(
-        model.averageVolume * (0.55 + 0.55 * moveSize) * Math.exp(0.35 * random.nextNormal()),
+        model.averageVolume * (0.55 + 0.55 * moveSize) * Math.exp(0.35 * random.drawNormal()),
       ),
     };
   });
 }
 
-/** Returns the price with every factor at 0. A future adds the cost of carry to its expiry. */
-function getTrendPrice(listing: Listing, model: PriceModel, time: number): number {
-  const growth = (model.yearlyGrowth * (time - getBlockStart(ANCHOR_BLOCK_INDEX))) / YEAR_MS;
-  const carryMs =
-    listing.kind === 'future' ? listing.expiryTime - Math.max(time, listing.listingTime) : 0;
-  return model.approximatePrice * Math.exp(growth + (YEARLY_CARRY * carryMs) / YEAR_MS);
+/** Returns a future's log premium over its underlying, which shrinks to 0 at expiry. */
+function getCarry(listing: Listing, time: number): number {
+  if (listing.kind !== 'future') return 0;
+  return (YEARLY_CARRY * (listing.expiryTime - Math.max(time, listing.listingTime))) / YEAR_MS;
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '@candlewright/core/market';
 import { clamp, range, sum } from 'es-toolkit';
 
-import { createRandom, type Random } from '../seeded-random';
+import { SeededRandom } from '../seeded-random';
 
 import type { Bar } from './bar';
 import { getSchedule, type Listing, roundToTick } from './listing';
@@ -15,7 +15,7 @@ export function generateMinuteBars(listing: Listing, dayBar: Bar): Bar[] {
   const times = getSchedule(listing)
     .getDay(dayBar.time)
     .sessions.flatMap(({ openTime, closeTime }) => range(openTime, closeTime, MINUTE_MS));
-  const random = createRandom(`${listing.name}:minutes:${dayBar.time}`);
+  const random = new SeededRandom(`${listing.name}:minutes:${dayBar.time}`);
   const stepSize = (dayBar.high - dayBar.low) / Math.sqrt(times.length) / 2.2;
   const toPrice = (value: number): number =>
     clamp(roundToTick(value, listing.tickSize), dayBar.low, dayBar.high);
@@ -28,8 +28,8 @@ export function generateMinuteBars(listing: Listing, dayBar: Bar): Bar[] {
     return {
       time,
       open,
-      high: toPrice(Math.max(open, close) + random.nextUniform() * stepSize),
-      low: toPrice(Math.min(open, close) - random.nextUniform() * stepSize),
+      high: toPrice(Math.max(open, close) + random.drawUniform() * stepSize),
+      low: toPrice(Math.min(open, close) - random.drawUniform() * stepSize),
       close,
       volume: volumes[index],
     };
@@ -43,12 +43,17 @@ function getActivity(minuteIndex: number, minuteCount: number): number {
 }
 
 /** Returns a random walk of `stepCount` steps through the open, high, low and close of `dayBar`. */
-function generatePath(dayBar: Bar, stepCount: number, stepSize: number, random: Random): number[] {
+function generatePath(
+  dayBar: Bar,
+  stepCount: number,
+  stepSize: number,
+  random: SeededRandom,
+): number[] {
   const { open, high, low, close } = dayBar;
   const walk = [open];
   let step = 0;
   for (let index = 0; index < stepCount; index++) {
-    step = step * MINUTE_MOMENTUM + random.nextNormal() * stepSize * getActivity(index, stepCount);
+    step = step * MINUTE_MOMENTUM + random.drawNormal() * stepSize * getActivity(index, stepCount);
     walk.push(walk[index] + step);
   }
 
@@ -85,10 +90,14 @@ function fitPath(path: number[], points: { index: number; price: number }[]): nu
 }
 
 /** Returns `minuteCount` integers that add up to `totalVolume`. */
-function distributeVolume(totalVolume: number, minuteCount: number, random: Random): number[] {
+function distributeVolume(
+  totalVolume: number,
+  minuteCount: number,
+  random: SeededRandom,
+): number[] {
   const weights = range(minuteCount).map((index) => {
-    const scale = random.nextUniform() < VOLUME_SPIKE_PROBABILITY ? VOLUME_SPIKE_SCALE : 1;
-    return getActivity(index, minuteCount) * (0.3 + random.nextUniform()) * scale;
+    const scale = random.drawUniform() < VOLUME_SPIKE_PROBABILITY ? VOLUME_SPIKE_SCALE : 1;
+    return getActivity(index, minuteCount) * (0.3 + random.drawUniform()) * scale;
   });
   const volumePerWeight = totalVolume / sum(weights);
   let cumulativeWeight = 0;

@@ -44,6 +44,7 @@ interface DailyCache {
   listings: Listing[];
   listingIndexes: Map<GetListingKey, Map<string, Listing>>;
   minuteBars: Map<InstrumentId, Bar[]>;
+  previousDayBars: Map<InstrumentId, Bar | undefined>;
 }
 
 /** The prices that both brokers see, up to the clock. */
@@ -73,7 +74,9 @@ export class Market {
 
   editPrices(listing: Listing, applyEdit: (source: EditedSource) => void): void {
     applyEdit(this.source);
-    this.getDailyCache().minuteBars.delete(listing.id);
+    const { minuteBars, previousDayBars } = this.getDailyCache();
+    minuteBars.delete(listing.id);
+    previousDayBars.delete(listing.id);
   }
 
   /** Includes the forming bar. Bars are grouped from the minutes in range, so may be partial. */
@@ -91,19 +94,11 @@ export class Market {
     );
   }
 
-  /** Returns today's minutes so far, the forming one included. */
-  getTodayMinuteBars(listing: Listing): Bar[] {
-    const now = this.clock.now();
-    return this.getCompleteMinuteBars(listing)
-      .filter(({ time }) => time <= now)
-      .map((bar) => getFormingBar(bar, (now - bar.time) / MINUTE_MS, listing.tickSize));
-  }
-
   /** Returns undefined if the instrument has no bar up to the clock. */
   findQuote(listing: Listing): Quote | undefined {
     const dayBar = this.findLatestDayBar(listing);
     if (!dayBar) return undefined;
-    const previousDayBar = this.source.findDayBarBefore(listing, dayBar.time);
+    const previousDayBar = this.findDayBarBefore(listing, dayBar.time);
     const { closeTime } = getSchedule(listing).getDay(dayBar.time);
     return {
       lastPrice: dayBar.close,
@@ -143,7 +138,15 @@ export class Market {
 
   private findLatestDayBar(listing: Listing): Bar | undefined {
     const { dayStart } = this.getDailyCache();
-    return this.findTodayBar(listing) ?? this.source.findDayBarBefore(listing, dayStart);
+    return this.findTodayBar(listing) ?? this.findDayBarBefore(listing, dayStart);
+  }
+
+  private findDayBarBefore(listing: Listing, endTime: number): Bar | undefined {
+    const { dayStart, previousDayBars } = this.getDailyCache();
+    if (endTime !== dayStart) return this.source.findDayBarBefore(listing, endTime);
+    const bar = previousDayBars.get(listing.id) ?? this.source.findDayBarBefore(listing, dayStart);
+    previousDayBars.set(listing.id, bar);
+    return bar;
   }
 
   private findTodayBar(listing: Listing): Bar | undefined {
@@ -157,6 +160,18 @@ export class Market {
     const elapsedFraction = (this.clock.now() - openTime) / (closeTime - openTime);
     if (!dayBar || elapsedFraction < 0) return undefined;
     return getFormingBar(dayBar, elapsedFraction, listing.tickSize);
+  }
+
+  /** Returns today's minutes so far, the forming one included. */
+  private getTodayMinuteBars(listing: Listing): Bar[] {
+    const now = this.clock.now();
+    const bars = this.getCompleteMinuteBars(listing).filter(({ time }) => time <= now);
+    const lastBar = bars.at(-1);
+    if (!lastBar) return [];
+    return bars.with(
+      -1,
+      getFormingBar(lastBar, (now - lastBar.time) / MINUTE_MS, listing.tickSize),
+    );
   }
 
   private getCompleteMinuteBars(listing: Listing): Bar[] {
@@ -175,6 +190,7 @@ export class Market {
         listings: this.source.listInstruments(toExchangeDate(dayStart)),
         listingIndexes: new Map(),
         minuteBars: new Map(),
+        previousDayBars: new Map(),
       };
     }
     return this.dailyCache;

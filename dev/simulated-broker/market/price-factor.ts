@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 
-import { createRandom } from '../seeded-random';
+import { SeededRandom } from '../seeded-random';
 
 /**
  * Time is cut into blocks of calendar days. A factor's level at each block boundary is fixed first,
@@ -24,10 +24,10 @@ export interface PriceFactor {
 }
 
 const getBoundaryLevels = memoize((key: string): Float64Array => {
-  const random = createRandom(key);
+  const random = new SeededRandom(key);
   const levels = new Float64Array(BLOCK_COUNT + 1);
   const drawLevel = (neighbour: number): number =>
-    neighbour * BLOCK_PERSISTENCE + random.nextNormal() * Math.sqrt((BLOCK_DAYS * 5) / 7);
+    neighbour * BLOCK_PERSISTENCE + random.drawNormal() * Math.sqrt((BLOCK_DAYS * 5) / 7);
   for (let index = ANCHOR_BLOCK_INDEX + 1; index <= BLOCK_COUNT; index++) {
     levels[index] = drawLevel(levels[index - 1]);
   }
@@ -43,13 +43,13 @@ export function generateFactorLevels(
   blockIndex: number,
   dayCount: number,
 ): number[] {
-  const random = createRandom(`${key}:${blockIndex}`);
-  const blockVolatility = 0.55 + 0.7 * random.nextUniform();
+  const random = new SeededRandom(`${key}:${blockIndex}`);
+  const blockVolatility = 0.55 + 0.7 * random.drawUniform();
   const walk = [0];
   let step = 0;
   for (let dayIndex = 0; dayIndex < dayCount; dayIndex++) {
-    const scale = random.nextUniform() < JUMP_PROBABILITY ? JUMP_SCALE : 1;
-    step = step * DAILY_MOMENTUM + random.nextNormal() * blockVolatility * scale;
+    const scale = random.drawUniform() < JUMP_PROBABILITY ? JUMP_SCALE : 1;
+    step = step * DAILY_MOMENTUM + random.drawNormal() * blockVolatility * scale;
     walk.push(walk[dayIndex] + step);
   }
 

@@ -1,7 +1,7 @@
 import { getPreviousTradingDay } from '@candlewright/core/calendar';
 import { getDayStart, parseExchangeDate } from '@candlewright/core/market';
 
-import type { Bar } from './bar';
+import { type Bar, concatBars } from './bar';
 import { createStockListing, getStockTickSize, INDEX_LISTINGS } from './cash-listings';
 import { listFutures } from './futures-listings';
 import { FUTURES_ROOTS, type FuturesRoot } from './futures-roots';
@@ -74,8 +74,8 @@ export const SEEDED_SOURCE: PriceSource = {
   ],
   getDayBars,
   getMinuteBars: (listing, startTime, endTime) =>
-    getDayBars(listing, startTime, endTime).flatMap((dayBar) =>
-      generateMinuteBars(listing, dayBar),
+    concatBars(
+      getDayBars(listing, startTime, endTime).map((dayBar) => generateMinuteBars(listing, dayBar)),
     ),
   findDayBarBefore: (listing, endTime) => {
     const { openTime } = getPreviousTradingDay(getSchedule(listing), endTime);

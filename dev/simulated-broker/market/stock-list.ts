@@ -1,4 +1,4 @@
-import { createRandom } from '../seeded-random';
+import { SeededRandom } from '../seeded-random';
 
 import { KNOWN_STOCKS, SECTOR_NOUNS } from './known-stocks';
 
@@ -31,7 +31,7 @@ const fictionalStocks = FICTIONAL_BRANDS.flatMap((brand) =>
     symbol: (brand + noun.slice(0, 4)).toUpperCase(),
     name: `${brand} ${noun} (Fictional)`,
     sector,
-    approximatePrice: Math.round(40 * 100 ** createRandom(brand + noun).nextUniform()),
+    approximatePrice: Math.round(40 * 100 ** new SeededRandom(brand + noun).drawUniform()),
     hasClosingAuction: false,
   })),
 );

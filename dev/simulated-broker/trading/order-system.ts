@@ -54,9 +54,8 @@ export class OrderSystem {
 
   /** Returns today's orders, with the after-market orders that still wait for the open. */
   getOrderBook(account: Account): Order[] {
-    return account.orders.filter(
-      ({ state }) => !isFinal(state) || state.updatedAt >= account.dayStart,
-    );
+    const dayStart = getDayStart(this.options.clock.now());
+    return account.orders.filter(({ state }) => !isFinal(state) || state.updatedAt >= dayStart);
   }
 
   getOrder(account: Account, orderId: string): Order {
