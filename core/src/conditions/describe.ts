@@ -1,4 +1,4 @@
-import { upperFirst } from 'es-toolkit';
+import { once, upperFirst } from 'es-toolkit';
 
 import { getIndicator, type IndicatorDefinition } from '../indicators';
 import type { OperandTimeframe } from '../market';
@@ -49,15 +49,18 @@ export const TIMEFRAME_ADJECTIVES: Readonly<Record<OperandTimeframe, string>> = 
   '1M': 'monthly',
 };
 
+const WINDOW_FUNCTION_KEYS = ['highest', 'lowest', 'sum'];
+
 /** Keeps abbreviations such as `R1` and `%K` as they are. */
 function lowerCaseWords(text: string): string {
   return text.replace(/\b[A-Z][a-z]+/g, (word) => word.toLowerCase());
 }
 
-function describeName({ shortName, name, category }: IndicatorDefinition): string {
+function describeName({ shortName, name, category, outputs }: IndicatorDefinition): string {
   const isAbbreviation = shortName === shortName.toUpperCase();
   if (isAbbreviation) return shortName;
-  return category === 'price' || category === 'session' ? `the ${lowerCaseWords(name)}` : name;
+  const isCommonNoun = outputs.length === 1 && (category === 'price' || category === 'session');
+  return isCommonNoun ? `the ${lowerCaseWords(name)}` : name;
 }
 
 function describeSeries({ instrument, offset = 0, timeframe }: IndicatorRef): string {
@@ -77,17 +80,22 @@ function describeSource(source: Operand): string {
 function describeIndicator(ref: IndicatorRef): string {
   const definition = getIndicator(ref.key);
   const output = getRefOutput(ref);
+  const outputName = lowerCaseWords(output.label);
   const params = formatParams(ref);
-  return [
-    output === findMainOutput(definition) ? '' : `the ${lowerCaseWords(output.label)} of `,
-    describeName(definition),
-    params.length > 0 ? `(${params.join(', ')})` : '',
-    ref.source === undefined ? '' : ` of ${describeSource(ref.source)}`,
-  ].join('');
+  if (ref.key === 'openingRange') return `the ${outputName} of the first ${params[0]} minutes`;
+  if (WINDOW_FUNCTION_KEYS.includes(ref.key)) {
+    const source = ref.source === undefined ? 'the close' : describeSource(ref.source);
+    return `the ${params[0]}-bar ${ref.key} of ${source}`;
+  }
+  const name = describeName(definition) + (params.length > 0 ? `(${params.join(', ')})` : '');
+  const line = output === findMainOutput(definition) ? name : `the ${name} ${outputName}`;
+  return ref.source === undefined ? line : `${line} of ${describeSource(ref.source)}`;
 }
 
+const getNumberFormat = once(() => new Intl.NumberFormat('en-IN', { maximumFractionDigits: 10 }));
+
 const SENTENCE_NOTATION: Notation = {
-  number: (value) => value.toLocaleString('en-IN', { maximumSignificantDigits: 15 }),
+  number: (value) => getNumberFormat().format(value),
   indicator: (ref) => describeIndicator(ref) + describeSeries(ref),
   add: (left, right) => `${left} plus ${right}`,
   subtract: (left, right) => `${left} minus ${right}`,
@@ -104,6 +112,11 @@ export function describeOperand(operand: Operand): string {
   return renderOperand(operand, SENTENCE_NOTATION);
 }
 
+function describeSide(operand: Operand, otherSide: Operand): string {
+  const unit = typeof operand === 'number' && hasUnit(otherSide, 'percent') ? '%' : '';
+  return formatCalendarConstant(operand, otherSide) ?? describeOperand(operand) + unit;
+}
+
 function describeComparison({ left, comparator, right }: Condition): string {
   if (isIndicatorRef(left) && hasUnit(left, 'flag') && comparator === 'gt' && right === 0) {
     const { instrument, ...ref } = left;
@@ -111,15 +124,10 @@ function describeComparison({ left, comparator, right }: Condition): string {
     const verb = ref.offset ? 'formed' : 'forms';
     return `the ${describeIndicator(ref)} pattern ${verb}${location}${describeSeries(ref)}`;
   }
-  const leftConstant = formatCalendarConstant(left, right);
-  const rightConstant = formatCalendarConstant(right, left);
-  const phrases =
-    (leftConstant ?? rightConstant) ? CALENDAR_COMPARATOR_PHRASES : COMPARATOR_PHRASES;
-  return [
-    leftConstant ?? describeOperand(left),
-    phrases[comparator],
-    rightConstant ?? describeOperand(right),
-  ].join(' ');
+  const calendarConstant =
+    formatCalendarConstant(right, left) ?? formatCalendarConstant(left, right);
+  const phrases = calendarConstant ? CALENDAR_COMPARATOR_PHRASES : COMPARATOR_PHRASES;
+  return `${describeSide(left, right)} ${phrases[comparator]} ${describeSide(right, left)}`;
 }
 
 /** Returns a clause that can follow "when". */

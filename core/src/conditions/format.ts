@@ -89,7 +89,7 @@ const TEXT_NOTATION: Notation = {
   divide: (left, right) => `${left} / ${right}`,
   min: (left, right) => `min(${left}, ${right})`,
   max: (left, right) => `max(${left}, ${right})`,
-  negate: (operand) => `-${operand}`,
+  negate: (operand) => (operand.startsWith('-') ? `-(${operand})` : `-${operand}`),
   abs: (operand) => `abs(${operand})`,
 };
 

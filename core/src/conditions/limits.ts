@@ -2,6 +2,8 @@ export const MAX_CONDITIONS = 40;
 export const MAX_GROUP_DEPTH = 4;
 export const MAX_CONDITION_LENGTH = 300;
 export const MAX_OFFSET = 500;
+/** Longer than the name of any indicator, output or instrument. */
+export const MAX_NAME_LENGTH = 60;
 
 /** The text of a whole group, with room for the connective and brackets around each condition. */
 export const MAX_TEXT_LENGTH = MAX_CONDITIONS * (MAX_CONDITION_LENGTH + 20);

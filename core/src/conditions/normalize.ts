@@ -50,7 +50,7 @@ function normalizeRef(ref: IndicatorRef, inherited: InheritedContext): Indicator
   };
 }
 
-export function normalizeOperand(operand: Operand, inherited: InheritedContext = {}): Operand {
+function normalizeOperand(operand: Operand, inherited: InheritedContext = {}): Operand {
   // The comparison is also true for -0, which has no text form.
   if (typeof operand === 'number') return operand === 0 ? 0 : operand;
   if (isIndicatorRef(operand)) return normalizeRef(operand, inherited);

@@ -54,6 +54,7 @@ export function describeStrategyRules(rules: StrategyRules): string[] {
     describeExit(rules),
     isIntraday(rules.timeframe) && describeWindow(rules),
     describeExposure(rules),
+    rules.dynamicContracts && 'Trade the nearest contract of each future.',
     rules.maxEntriesPerDay !== undefined && describeEntryCap(rules.maxEntriesPerDay),
     rules.dailyLossLimit !== undefined && describeLossLimit(rules.dailyLossLimit),
   ]);

@@ -14,11 +14,19 @@ import { documentIdSchema } from '../storage';
 export const MAX_STRATEGY_INSTRUMENTS = 50;
 export const MAX_STRATEGY_NAME_LENGTH = 60;
 
+/** `z.int` would abort the cross-field checks, and hide their errors from the form. */
+function createWholeNumberSchema(message: string): z.ZodNumber {
+  return z.number(message).refine(Number.isSafeInteger, message);
+}
+
 const sizingSchema = z.discriminatedUnion('type', [
   z.object({
     type: z.literal('fixedQty'),
     /** Shares of a stock, or lots of a future. */
-    value: z.int('Enter a whole number of shares or lots').min(1, 'Quantity must be at least 1'),
+    value: createWholeNumberSchema('Enter a whole number of shares or lots').min(
+      1,
+      'Quantity must be at least 1',
+    ),
   }),
   z.object({
     type: z.literal('capitalPct'),
@@ -29,6 +37,10 @@ const sizingSchema = z.discriminatedUnion('type', [
   }),
 ]);
 export type Sizing = z.infer<typeof sizingSchema>;
+
+const windowTimeSchema = z
+  .string()
+  .refine((time) => timeOfDaySchema.safeParse(time).success, 'Enter a time like 09:15');
 
 const ruleFieldsSchema = z.object({
   timeframe: timeframeSchema,
@@ -45,13 +57,12 @@ const ruleFieldsSchema = z.object({
     .positive('Trailing stop-loss must be more than 0%')
     .optional(),
   sizing: sizingSchema,
-  maxOpenTrades: z
-    .int('Enter a whole number of trades')
+  maxOpenTrades: createWholeNumberSchema('Enter a whole number of trades')
     .min(1, 'Allow at least 1 open trade')
     .max(MAX_STRATEGY_INSTRUMENTS, `Maximum ${MAX_STRATEGY_INSTRUMENTS} open trades`),
   /** The window is ignored on 1D. */
-  windowStart: timeOfDaySchema,
-  windowEnd: timeOfDaySchema,
+  windowStart: windowTimeSchema,
+  windowEnd: windowTimeSchema,
   dynamicContracts: z.boolean(),
   instruments: z
     .array(z.string())
@@ -62,8 +73,7 @@ const ruleFieldsSchema = z.object({
   /** Disables the exit at `windowEnd`. Ignored on 1D, which always holds overnight. */
   holdOvernight: z.boolean(),
   /** Per instrument. */
-  maxEntriesPerDay: z
-    .int('Enter a whole number of entries, or leave it empty')
+  maxEntriesPerDay: createWholeNumberSchema('Enter a whole number of entries, or leave it empty')
     .min(1, 'Allow at least 1 entry a day')
     .optional(),
   /** In rupees. */

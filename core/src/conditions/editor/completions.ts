@@ -1,7 +1,7 @@
 import type { IToken, TokenType } from 'chevrotain';
-import { once, partition, takeRightWhile, union } from 'es-toolkit';
+import { once, takeRightWhile } from 'es-toolkit';
 
-import { findIndicator, type IndicatorDefinition, INDICATORS } from '../../indicators';
+import type { IndicatorDefinition } from '../../indicators';
 import { compareTimeframes, OPERAND_TIMEFRAMES } from '../../market';
 import { WEEKDAY_NAMES } from '../calendar-constants';
 import { COMPARATORS } from '../condition-tree';
@@ -19,7 +19,11 @@ import {
 } from '../text/token-context';
 import { isToken } from '../text/token-utils';
 import * as Tokens from '../text/tokens';
-import { listIndicatorNames, listOutputNames } from '../text/vocabulary';
+import {
+  listIndicatorNames,
+  listIndicatorsByPopularity,
+  listOutputNames,
+} from '../text/vocabulary';
 
 export interface SuggestionOptions extends ParseOptions {
   /** Indicators that are not suggested. They still parse. */
@@ -39,18 +43,6 @@ export interface Completion {
 const WELL_KNOWN_INDICES: readonly NamedInstrument[] = [
   { id: 'NSE:NIFTY 50', symbol: 'NIFTY 50', name: 'Nifty 50' },
   { id: 'NSE:NIFTY BANK', symbol: 'NIFTY BANK', name: 'Bank Nifty' },
-];
-
-const POPULAR_KEYS = [
-  'close',
-  'rsi',
-  'ema',
-  'sma',
-  'macd',
-  'supertrend',
-  'volume',
-  'vwap',
-  'bbands',
 ];
 
 function createKeyword(text: string, detail: string): Completion {
@@ -78,27 +70,21 @@ const COMPARATOR_COMPLETIONS = COMPARATORS.map((comparator): Completion => ({
   names: [COMPARATOR_PHRASES[comparator]],
 }));
 
-/** Each completion is a whole operand. Outputs other than the main one come after all the rest. */
-const getIndicatorCompletions = once((): Completion[] => {
-  const popular = POPULAR_KEYS.flatMap((key) => findIndicator(key) ?? []);
-  const entries = union(popular, INDICATORS).flatMap((definition) =>
-    definition.outputs.map((output) => ({ definition, output })),
-  );
-  const [primary, secondary] = partition(
-    entries,
-    ({ definition, output }) => (findMainOutput(definition) ?? output) === output,
-  );
-  return [...primary, ...secondary].map(({ definition, output }) => {
-    const suffix = output === findMainOutput(definition) ? '' : ` ${output.field}`;
-    return {
-      kind: 'indicator',
-      text: formatOperand({ key: definition.key, params: [], field: output.field }),
-      detail: suffix ? `${definition.name}: ${output.label}` : definition.name,
-      names: listIndicatorNames(definition).map((name) => name + suffix),
-      indicatorKey: definition.key,
-    };
-  });
-});
+/** Each completion is a whole operand, so there is one for each output. */
+const getIndicatorCompletions = once((): Completion[] =>
+  listIndicatorsByPopularity().flatMap((definition) =>
+    definition.outputs.map((output) => {
+      const suffix = output === findMainOutput(definition) ? '' : ` ${output.field}`;
+      return {
+        kind: 'indicator',
+        text: formatOperand({ key: definition.key, params: [], field: output.field }),
+        detail: suffix ? `${definition.name}: ${output.label}` : definition.name,
+        names: listIndicatorNames(definition).map((name) => name + suffix),
+        indicatorKey: definition.key,
+      };
+    }),
+  ),
+);
 
 function listOutputs({ outputs }: IndicatorDefinition, prefix: string): Completion[] {
   if (outputs.length === 1) return [];

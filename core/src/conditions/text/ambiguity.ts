@@ -1,6 +1,7 @@
 import type { IToken } from 'chevrotain';
 
-import type { IndicatorDefinition } from '../../indicators';
+import { getDefaultParams, type IndicatorDefinition } from '../../indicators';
+import { isIntraday } from '../../market';
 import { formatOperand } from '../format';
 import { findMainOutput } from '../indicator-ref';
 import { describeOutputChoice } from '../validation/condition-problems';
@@ -12,7 +13,7 @@ import { joinRanges, ParseError, type TextRange } from './text-error';
 import { endsWithOperand, findEnclosingCall, findQualifiedIndicator } from './token-context';
 import { getTokenRange, isToken } from './token-utils';
 import * as Tokens from './tokens';
-import { getIndicatorVocabulary } from './vocabulary';
+import { foldName, getIndicatorVocabulary } from './vocabulary';
 
 // The grammar accepts the text that is rejected here, but a trader may well mean something else.
 
@@ -90,7 +91,7 @@ function rejectLeadingNumber(
 
 function rejectOffsetAsPeriod(node: IndicatorNode, definition: IndicatorDefinition): void {
   const { args, offset } = node.qualifiers;
-  if (!offset || args || node.leadingNumber || definition.parameters.length === 0) return;
+  if (!offset || args || node.leadingNumber || getDefaultParams(definition).length === 0) return;
   const barCount = readOffset(offset);
   if (barCount < MIN_TYPICAL_PERIOD) return;
   const withOffset = formatOperand({ key: definition.key, params: [], offset: barCount });
@@ -112,6 +113,14 @@ function rejectFormingBar(
   throw new ParseError(message, node);
 }
 
+/** `200 DMA` counts days, but an intraday strategy would count its own bars. */
+function rejectIntradayDma(node: IndicatorNode, { timeframe }: ParseOptions): void {
+  if (foldName(node.name.image) !== 'dma' || node.qualifiers.timeframe) return;
+  if (!timeframe || !isIntraday(timeframe)) return;
+  const message = `Add "on 1D" for an average of days, or write SMA for one of ${timeframe} bars`;
+  throw new ParseError(message, node);
+}
+
 export function rejectAmbiguousIndicator(
   node: IndicatorNode,
   definition: IndicatorDefinition,
@@ -120,6 +129,7 @@ export function rejectAmbiguousIndicator(
   rejectLeadingNumber(node, definition);
   rejectOffsetAsPeriod(node, definition);
   rejectFormingBar(node, definition, options);
+  rejectIntradayDma(node, options);
   if (!node.qualifiers.output && !findMainOutput(definition)) {
     throw new ParseError(describeOutputChoice(definition), node);
   }

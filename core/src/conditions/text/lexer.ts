@@ -12,7 +12,8 @@ type Matcher = (remainingText: string, precedingTokens: IToken[]) => string | un
 const TIMEFRAME_PATTERN = createPattern(
   '^\\d* [a-z]+(?:\\s+(?:charts?|bars?|candles?|time frame))?',
 );
-const SYMBOL_PATTERN = /^(?:nifty\s*(?:50|bank)|bank\s*nifty|\d*[a-z][a-z\d&]*)(?![a-z\d])/i;
+// A number after a symbol may be part of its name, as in `nifty 100`, so that needs quotes.
+const SYMBOL_PATTERN = /^(?:nifty\s*(?:50|bank)|bank\s*nifty|\d*[a-z][a-z\d&]*)(?![a-z&]|\s*\d)/i;
 
 const matchIndicatorName: Matcher = (text) => getIndicatorVocabulary().matchLongestName(text);
 

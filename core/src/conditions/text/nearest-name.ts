@@ -1,6 +1,8 @@
 import { minBy } from 'es-toolkit';
 import { distance } from 'fastest-levenshtein';
 
+import { MAX_NAME_LENGTH } from '../limits';
+
 import { foldName } from './vocabulary';
 
 export interface NameCandidate {
@@ -16,6 +18,7 @@ export interface NameMatch {
 }
 
 const MAX_COST_PER_CHARACTER = 0.4;
+
 const MIN_PREFIX_LENGTH = 3;
 // Short names are one edit from many others, so swapped letters (`rsi` as `ris`) rank first.
 const TRANSPOSITION_COST = 0.5;
@@ -39,6 +42,7 @@ export function findNearestName(
 ): NameMatch | undefined {
   const matches = typedNames.flatMap((typedName) => {
     const typed = foldName(typedName);
+    if (typed.length > MAX_NAME_LENGTH) return [];
     return candidates.map(({ text, names }) => {
       const cost = Math.min(...names.map((name) => getEditCost(typed, foldName(name))));
       return { typedName, text, costPerCharacter: cost / typed.length };

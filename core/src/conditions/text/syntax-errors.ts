@@ -1,6 +1,6 @@
 import { EOF, type IToken } from 'chevrotain';
 
-import { type IndicatorDefinition, INDICATORS } from '../../indicators';
+import type { IndicatorDefinition } from '../../indicators';
 import { LIMIT_MESSAGES } from '../limits';
 import { describeOutputChoice } from '../validation/condition-problems';
 
@@ -16,7 +16,7 @@ import {
 } from './token-context';
 import { getTokenRange, isToken } from './token-utils';
 import * as Tokens from './tokens';
-import { listIndicatorNames, listOutputNames } from './vocabulary';
+import { listIndicatorNames, listIndicatorsByPopularity, listOutputNames } from './vocabulary';
 
 const WORDS_AFTER_OPERAND = [
   'above',
@@ -48,12 +48,13 @@ function listNameCandidates(precedingTokens: IToken[]): NameCandidate[] {
   if (endsWithOperand(precedingTokens)) {
     return [...outputs, ...WORDS_AFTER_OPERAND.map((text) => ({ text, names: [text] }))];
   }
+  const definitions = listIndicatorsByPopularity();
   return [
-    ...INDICATORS.map((definition) => ({
+    ...definitions.map((definition) => ({
       text: definition.shortName,
       names: listIndicatorNames(definition),
     })),
-    ...INDICATORS.flatMap((definition) =>
+    ...definitions.flatMap((definition) =>
       listOutputCandidates(definition, `${definition.shortName}.`),
     ),
   ];
@@ -83,11 +84,18 @@ function findMisspelling(
 function explainUnsupportedToken(
   token: IToken,
   previousToken: IToken | undefined,
+  nextToken: IToken | undefined,
 ): string | undefined {
   if (isToken(token, Tokens.Not)) {
     return 'There is no "not". Use the opposite comparison, like <= in place of "not above"';
   }
-  if (/^cross(es|ed|ing)?$/i.test(token.image)) return 'Write "crosses above" or "crosses below"';
+  // Before an unknown word, as in `crosses abve`, the nearest name is the better answer.
+  if (/^cross(es|ed|ing)?$/i.test(token.image) && !isToken(nextToken, Tokens.UnknownWord)) {
+    return 'Write "crosses above" or "crosses below"';
+  }
+  if (/^(prev|previous|last)$/i.test(token.image)) {
+    return 'Write close[1] for the previous bar, or PrevDayClose for the previous day';
+  }
   if (token.image === '[') return `${LIMIT_MESSAGES.offset}, like close[1]`;
   if (/^["“”'‘’]$/.test(token.image)) return 'Add the closing quote';
   if (!isToken(previousToken, Tokens.PlainNumber)) return undefined;
@@ -122,6 +130,13 @@ function explainExpectedToken(token: IToken, precedingTokens: IToken[]): string 
   if (isToken(token, Tokens.AnyComparator)) {
     return 'A condition has one comparison. Join two with "and", or use "between"';
   }
+  const areAdjacentNames = [previousToken, token].every((name) =>
+    isToken(name, Tokens.IndicatorName),
+  );
+  if (areAdjacentNames && definition?.acceptsSource) {
+    const example = `${definition.shortName}(${token.image}, 20)`;
+    return `Add a comparison before "${token.image}", or put it in brackets, like ${example}`;
+  }
   return hasComparator(precedingTokens)
     ? `Add "and", "or" or one of + - * / before "${token.image}"`
     : `Add a comparison, like > or <, before "${token.image}"`;
@@ -135,11 +150,14 @@ export function createSyntaxError(token: IToken, tokens: IToken[], text: string)
     ? { start: text.length, end: text.length }
     : getTokenRange(token);
 
-  const explanation = explainUnsupportedToken(token, precedingTokens.at(-1));
+  const explanation = explainUnsupportedToken(
+    token,
+    precedingTokens.at(-1),
+    tokens.at(precedingTokens.length + 1),
+  );
+  if (explanation) return new ParseError(explanation, range);
   const misspelling = isToken(token, Tokens.UnknownWord)
     ? findMisspelling(token, precedingTokens, text)
     : undefined;
-  // `crosses abve` is a misspelling, but `crosses` alone has no nearest direction.
-  if (misspelling && (!explanation || misspelling.detail.end > range.end)) return misspelling;
-  return new ParseError(explanation ?? explainExpectedToken(token, precedingTokens), range);
+  return misspelling ?? new ParseError(explainExpectedToken(token, precedingTokens), range);
 }

@@ -17,6 +17,7 @@ const ABOVE = '(?:above|over|(?:greater|higher|more) than)';
 const BELOW = '(?:below|under|(?:less|lesser|lower|smaller) than)';
 const OR_EQUAL = '(?:or )?equals?(?: to)?';
 const CROSSES = 'cross(?:es|ed|ing)?';
+const CLOCK_TIME_LOOKAHEAD = '(?= \\d{1,2} (?:[:.]|[ap]m))';
 const DECIMAL = '(?:\\d+(?:\\.\\d+)?|\\.\\d+)';
 const RUPEES = '(?:₹|rs\\.?|inr) ';
 const SCALE = ' (?:k|lakhs?|lacs?|l|crores?|cr)';
@@ -28,8 +29,8 @@ export const GROUPED_AMOUNT_PATTERN = createPattern(
 const COMPARATOR_PATTERNS: Record<Comparator, RegExp> = {
   gte: createPattern(`(?:is )?(?:${ABOVE} ${OR_EQUAL}|at or above|at least)`, '>\\s*=|=>|≥'),
   lte: createPattern(`(?:is )?(?:${BELOW} ${OR_EQUAL}|at or below|at most)`, '<\\s*=|=<|≤'),
-  gt: createPattern(`(?:is )?${ABOVE}|exceeds`, '>'),
-  lt: createPattern(`(?:is )?${BELOW}`, '<'),
+  gt: createPattern(`(?:is )?(?:${ABOVE}|after${CLOCK_TIME_LOOKAHEAD})|exceeds`, '>'),
+  lt: createPattern(`(?:is )?(?:${BELOW}|before${CLOCK_TIME_LOOKAHEAD})`, '<'),
   eq: createPattern('(?:is )?equals?(?: to)?|is', '==?'),
   crossAbove: createPattern(`${CROSSES} (?:above|over|up)`),
   crossBelow: createPattern(`${CROSSES} (?:below|under|down)`),

@@ -1,8 +1,33 @@
-import { memoize, once } from 'es-toolkit';
+import { memoize, once, union, uniq } from 'es-toolkit';
 
-import { type IndicatorDefinition, type IndicatorOutput, INDICATORS } from '../../indicators';
+import {
+  getIndicator,
+  type IndicatorDefinition,
+  type IndicatorOutput,
+  INDICATORS,
+} from '../../indicators';
 
 const IGNORED_CHARACTERS = /[\s_'’]/g;
+
+const POPULAR_KEYS = [
+  'close',
+  'rsi',
+  'ema',
+  'sma',
+  'macd',
+  'supertrend',
+  'volume',
+  'vwap',
+  'bbands',
+];
+
+/** Chart spellings that are not identifiers, and so cannot be aliases. */
+const SYMBOLIC_NAMES: Readonly<Partial<Record<string, readonly string[]>>> = {
+  plusDi: ['+DI', 'DI+'],
+  minusDi: ['-DI', 'DI-'],
+  bbPercentB: ['%B'],
+  williamsR: ['%R'],
+};
 
 const OUTPUT_SYNONYMS: Readonly<Partial<Record<string, readonly string[]>>> = {
   upper: ['top', 'top band'],
@@ -27,13 +52,16 @@ function isNameBoundary(lastCharacter: string, nextCharacter: string): boolean {
 /** Looks up values by names of one or more words. */
 export class Vocabulary<Value> {
   private readonly valuesByName = new Map<string, Value>();
-  private maxNameLength = 0;
+  private readonly prefixes = new Set<string>();
 
   constructor(values: readonly Value[], listNames: (value: Value) => readonly string[]) {
     for (const value of values) {
-      for (const name of listNames(value).map(foldName)) {
-        this.valuesByName.set(name, value).set(name.replace(/\b-\b/g, ''), value);
-        this.maxNameLength = Math.max(this.maxNameLength, name.length);
+      const names = listNames(value).map(foldName);
+      const unhyphenatedNames = names.map((name) => name.replace(/\b-\b/g, ''));
+      for (const name of union(names, unhyphenatedNames)) {
+        this.valuesByName.set(name, value);
+        for (let length = 1; length <= name.length; length++)
+          this.prefixes.add(name.slice(0, length));
       }
     }
   }
@@ -49,10 +77,11 @@ export class Vocabulary<Value> {
   matchLongestName(text: string): string | undefined {
     let match: string | undefined;
     let name = '';
-    for (let index = 0; index < text.length && name.length < this.maxNameLength; index++) {
+    for (let index = 0; index < text.length; index++) {
       const character = foldName(text[index]);
       if (character === '') continue;
       name += character;
+      if (!this.prefixes.has(name)) break;
       if (this.valuesByName.has(name) && isNameBoundary(character, text.charAt(index + 1))) {
         match = text.slice(0, index + 1);
       }
@@ -61,13 +90,15 @@ export class Vocabulary<Value> {
   }
 }
 
-export function listIndicatorNames({
-  shortName,
-  name,
-  key,
-  aliases,
-}: IndicatorDefinition): string[] {
-  return [shortName, name, key, ...aliases];
+export function listIndicatorNames(definition: IndicatorDefinition): string[] {
+  const { shortName, name, key, aliases } = definition;
+  const possessives = aliases.map((alias) => alias.replace(/^(Yesterday|Today)/, "$1's "));
+  return uniq([shortName, name, key, ...aliases, ...possessives, ...(SYMBOLIC_NAMES[key] ?? [])]);
+}
+
+/** The order breaks ties between suggestions. */
+export function listIndicatorsByPopularity(): IndicatorDefinition[] {
+  return union(POPULAR_KEYS.map(getIndicator), INDICATORS);
 }
 
 export function listOutputNames({ field, label }: IndicatorOutput): string[] {

@@ -12,12 +12,12 @@ import {
   type Operand,
   UNARY_OPERATORS,
 } from '../condition-tree';
+import { MAX_NAME_LENGTH } from '../limits';
 import { normalizeCondition } from '../normalize';
 
 import { findConditionProblem, findTimeframeProblems } from './condition-problems';
 import { findExceededSizeLimit } from './size-guard';
 
-const MAX_NAME_LENGTH = 60;
 const MAX_PARAM_COUNT = 20;
 
 export interface FieldIssue {
