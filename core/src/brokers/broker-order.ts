@@ -39,6 +39,8 @@ export const brokerOrderSchema = instrumentReferenceSchema.extend({
   averagePrice: z.number().nullable(),
   /** The broker's explanation of the status, verbatim. */
   reason: z.string().nullable(),
+  /** True for a sale that was accepted, then rejected for lack of the depository's authorisation. */
+  needsAuthorisation: z.boolean(),
   /** The broker's timestamp, which a modification can move. Null if it is unreadable. */
   time: z.number().nullable(),
 });

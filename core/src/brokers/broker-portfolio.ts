@@ -4,7 +4,10 @@ import { brokerProductSchema, instrumentReferenceSchema } from './broker-order';
 
 export const brokerPositionSchema = instrumentReferenceSchema.extend({
   product: brokerProductSchema,
-  /** Shares or lots. Negative when short, 0 when closed today. */
+  /**
+   * Shares or lots. Negative when short, 0 when closed today. A negative `delivery` position is no
+   * short: it records holdings sold today, and there is nothing to exit.
+   */
   quantity: z.number(),
   /** Rupees gained per unit of `quantity` when the price rises ₹1; null if the unit is unconfirmed. */
   multiplier: z.number().nullable(),

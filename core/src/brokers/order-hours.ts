@@ -3,7 +3,6 @@ import {
   type Exchange,
   getDayStart,
   getMinuteOfDay,
-  type Instrument,
   MINUTE_MS,
   parseTimeOfDay,
   type TimeOfDay,
@@ -65,18 +64,4 @@ export function getOrderBlackoutEnd(
     }
   }
   return null;
-}
-
-// MCX is 25 minutes before its earlier, summer close. Upstox's futures times are assumed to be Kite's.
-const SQUARE_OFF_TIMES: Record<BrokerId, Record<Exchange | 'closingAuction', TimeOfDay>> = {
-  kite: { closingAuction: '15:12', NSE: '15:25', CDS: '16:45', MCX: '23:05' },
-  upstox: { closingAuction: '15:05', NSE: '15:20', CDS: '16:45', MCX: '23:05' },
-};
-
-/** Returns when the broker closes intraday positions itself and stops taking intraday orders. */
-export function getSquareOffTime(
-  brokerId: BrokerId,
-  { exchange, hasClosingAuction }: Pick<Instrument, 'exchange' | 'hasClosingAuction'>,
-): TimeOfDay {
-  return SQUARE_OFF_TIMES[brokerId][hasClosingAuction ? 'closingAuction' : exchange];
 }

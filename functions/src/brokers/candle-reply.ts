@@ -13,26 +13,24 @@ import type { CandleRequest } from './broker';
 import { unwrapEnvelope } from './reply-fields';
 
 // Without an offset, Date.parse would use the host's zone. Kite writes it without the colon.
-const barTimeSchema = z
-  .string()
-  .regex(/\+05:?30$/)
-  .transform((timestamp) => Date.parse(timestamp))
-  .pipe(z.number());
+const barTimeSchema = z.string().regex(/\+05:?30$/);
 
-const candleRowSchema = z
-  .tuple([barTimeSchema, z.number(), z.number(), z.number(), z.number(), z.number()], z.unknown())
-  .transform(([time, open, high, low, close, volume]): CandleRow => [
-    time,
-    open,
-    high,
-    low,
-    close,
-    volume,
-  ]);
+/** Both brokers send time, open, high, low, close and volume, and optionally open interest. */
+const rawRowSchema = z.tuple(
+  [barTimeSchema, z.number(), z.number(), z.number(), z.number(), z.number()],
+  z.unknown(),
+);
 
-/** Both brokers send the same columns, optionally followed by open interest. */
+function toCandleRow(row: z.infer<typeof rawRowSchema>): CandleRow {
+  const [timestamp, open, high, low, close, volume] = row;
+  return [Date.parse(timestamp), open, high, low, close, volume];
+}
+
 export const candleReplySchema = unwrapEnvelope(
-  z.object({ candles: z.array(candleRowSchema) }).transform(({ candles }) => candles),
+  z
+    .object({ candles: z.array(rawRowSchema) })
+    .transform(({ candles }) => candles.map(toCandleRow))
+    .refine((rows) => rows.every(([time]) => Number.isFinite(time))),
 );
 
 /** Sorts `rows` and trims them to the requested days. Of rows with equal times, the first is kept. */

@@ -56,8 +56,15 @@ const ORDER_STATUSES = new Map<string, BrokerOrder['status']>([
   ['cancelled after market order', 'cancelled'],
 ]);
 
+/** Only Kite's HTTP 428 marks a sale that the depository has not authorised; elsewhere, the text. */
+export function isAuthorisationReason(reason: string): boolean {
+  return /\b(TPIN|e-?DIS|CDSL|DDPI)\b/i.test(reason);
+}
+
 export function readOrderRow(row: z.infer<typeof orderRowSchema>): CommonOrderFields {
   const type = ORDER_TYPES.get(row.order_type) ?? 'other';
+  const status = ORDER_STATUSES.get(row.status.toLowerCase()) ?? 'pending';
+  const reason = row.status_message || row.status_message_raw;
   return {
     brokerOrderId: row.order_id,
     brokerExchange: row.exchange,
@@ -66,10 +73,11 @@ export function readOrderRow(row: z.infer<typeof orderRowSchema>): CommonOrderFi
     type,
     quantity: row.quantity,
     limitPrice: type === 'market' ? null : row.price,
-    status: ORDER_STATUSES.get(row.status.toLowerCase()) ?? 'pending',
+    status,
     filledQuantity: row.filled_quantity,
     averagePrice: row.filled_quantity > 0 ? row.average_price : null,
-    reason: row.status_message || row.status_message_raw || null,
+    reason: reason || null,
+    needsAuthorisation: status === 'rejected' && isAuthorisationReason(reason),
     time: row.order_timestamp,
   };
 }

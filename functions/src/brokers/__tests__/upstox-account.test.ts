@@ -78,6 +78,11 @@ describe('placing and modifying', () => {
     await expect(placeOrder()).rejects.toMatchObject({ kind });
   });
 
+  it('a refusal that asks for the TPIN needs authorisation', async () => {
+    server.setReplies(PLACE_ROUTE, createUpstoxError(400, 'UDAPI0', 'Enter your CDSL TPIN.'));
+    await expect(placeOrder()).rejects.toMatchObject({ kind: 'authorisationNeeded' });
+  });
+
   it('the deprecated errorCode field is read too', async () => {
     const errors = [{ errorCode: 'UDAPI100050', message: 'Invalid token' }];
     server.setReplies(PLACE_ROUTE, { status: 400, body: { status: 'error', errors } });

@@ -9,6 +9,7 @@ import {
   type FailedReply,
   type HttpClient,
 } from '../http-client';
+import { isAuthorisationReason } from '../order-row';
 
 const KINDS_BY_CODE = new Map<string, BrokerFailure['kind']>([
   ['UDAPI100050', 'sessionExpired'],
@@ -21,9 +22,6 @@ const KINDS_BY_CODE = new Map<string, BrokerFailure['kind']>([
   ['UDAPI100070', 'refused'],
   ['UDAPI100073', 'refused'],
 ]);
-
-// Upstox documents no error code for a sale that the depository has not authorised.
-const AUTHORISATION_PATTERN = /\b(TPIN|e-?DIS|CDSL|DDPI)\b/i;
 
 const errorEnvelopeSchema = z.object({
   status: z.literal('error'),
@@ -65,5 +63,5 @@ function parseFailure({ status, body }: FailedReply): BrokerFailure | null {
 
 function classifyUnlistedError(status: number, message: string): BrokerFailure['kind'] {
   if (status === 401) return 'sessionExpired';
-  return AUTHORISATION_PATTERN.test(message) ? 'authorisationNeeded' : 'refused';
+  return isAuthorisationReason(message) ? 'authorisationNeeded' : 'refused';
 }
