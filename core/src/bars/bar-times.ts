@@ -11,13 +11,10 @@ import {
   sliceCandles,
 } from '../market';
 
-import { getNextPeriodStart, getPeriodCloseTime, getPeriodStart } from './calendar-period';
+import { getCalendarPeriod } from './calendar-period';
 import { getGridBarCloseTime, getGridBarStart } from './intraday-grid';
 
-/**
- * Returns the start of the bar that contains `time`. A session that the calendar does not know
- * of, after its week or month has closed, belongs to the next one: a closed bar never changes.
- */
+/** Returns the start of the bar that a trade at `time` belongs to. */
 export function getBarStart(
   time: number,
   timeframe: OperandTimeframe,
@@ -26,13 +23,8 @@ export function getBarStart(
   if (isIntraday(timeframe)) {
     return getGridBarStart(time, MINUTES_PER_BAR[timeframe] * MINUTE_MS, schedule.getDay(time));
   }
-  const dayStart = getDayStart(time);
-  if (timeframe === '1D') return dayStart;
-  let periodStart = getPeriodStart(dayStart, timeframe);
-  while (getPeriodCloseTime(periodStart, timeframe, schedule) < dayStart) {
-    periodStart = getNextPeriodStart(periodStart, timeframe);
-  }
-  return periodStart;
+  if (timeframe === '1D') return getDayStart(time);
+  return getCalendarPeriod(time, timeframe, schedule).startTime;
 }
 
 /** Returns when the bar closes by the clock, whether or not its last minutes traded. */
@@ -43,7 +35,7 @@ export function getBarCloseTime(
 ): number {
   if (timeframe === '1m') return barStart + MINUTE_MS;
   if (timeframe === '1W' || timeframe === '1M') {
-    return getPeriodCloseTime(barStart, timeframe, schedule);
+    return getCalendarPeriod(barStart, timeframe, schedule).closeTime;
   }
   const day = schedule.getDay(barStart);
   if (timeframe === '1D') return day.closingPriceTime;

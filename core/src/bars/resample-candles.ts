@@ -15,6 +15,10 @@ import {
 import { getBarCloseTime, getBarStart } from './bar-times';
 import { getGridBarCloseTime, getGridBarStart } from './intraday-grid';
 
+const MIN_DAYS_PER_BAR = { '1D': 1, '1W': 7, '1M': 28 } as const;
+/** A span can start and end within a bar, and the market's close can split one more. */
+const MAX_PARTIAL_BARS = 3;
+
 /**
  * Merges shorter bars into bars of `timeframe`. Partly filled bars are kept, including a last one
  * that is still forming, and empty ones are absent. For `1m` it returns `source` itself.
@@ -26,7 +30,7 @@ export function resampleCandles(
   timeframe: OperandTimeframe,
   schedule: MarketSchedule,
 ): Candles {
-  if (timeframe === '1m') return source;
+  if (timeframe === '1m' || source.time.length === 0) return source;
   return isIntraday(timeframe)
     ? resampleToGrid(source, MINUTES_PER_BAR[timeframe] * MINUTE_MS, schedule)
     : resampleToDates(source, timeframe, schedule);
@@ -34,7 +38,7 @@ export function resampleCandles(
 
 function resampleToGrid(source: Candles, barMs: number, schedule: MarketSchedule): Candles {
   const { time } = source;
-  const target = allocateCandles(countMaxBars(time, barMs));
+  const target = allocateCandles(countMaxGridBars(time, barMs));
   let barCount = 0;
   let sourceIndex = 0;
   while (sourceIndex < time.length) {
@@ -52,11 +56,13 @@ function resampleToGrid(source: Candles, barMs: number, schedule: MarketSchedule
 
 function resampleToDates(
   source: Candles,
-  timeframe: OperandTimeframe,
+  timeframe: keyof typeof MIN_DAYS_PER_BAR,
   schedule: MarketSchedule,
 ): Candles {
   const { time } = source;
-  const target = allocateCandles(countMaxBars(time, DAY_MS));
+  const target = allocateCandles(
+    countMaxBars(time, 0, time.length, MIN_DAYS_PER_BAR[timeframe] * DAY_MS),
+  );
   let barCount = 0;
   let sourceIndex = 0;
   while (sourceIndex < time.length) {
@@ -68,16 +74,24 @@ function resampleToDates(
   return sliceCandles(target, 0, barCount);
 }
 
-/** Returns an upper bound on the result's length, from the span of each date's bars. */
-function countMaxBars(time: Float64Array, barMs: number): number {
-  // A span can start and end within a bar, and the market's close can split one more.
-  const partialBarsPerDay = 3;
+/** Returns an upper bound on the number of bars that `time[startIndex..endIndex)` merges into. */
+function countMaxBars(
+  time: Float64Array,
+  startIndex: number,
+  endIndex: number,
+  barMs: number,
+): number {
+  const fullBarCount = Math.floor((time[endIndex - 1] - time[startIndex]) / barMs);
+  return Math.min(endIndex - startIndex, fullBarCount + MAX_PARTIAL_BARS);
+}
+
+/** Counts date by date, so that no memory is allocated for the hours between sessions. */
+function countMaxGridBars(time: Float64Array, barMs: number): number {
   let barCount = 0;
   let startIndex = 0;
   while (startIndex < time.length) {
     const endIndex = findLowerBound(time, getDayStart(time[startIndex]) + DAY_MS);
-    const fullBarCount = Math.floor((time[endIndex - 1] - time[startIndex]) / barMs);
-    barCount += Math.min(endIndex - startIndex, fullBarCount + partialBarsPerDay);
+    barCount += countMaxBars(time, startIndex, endIndex, barMs);
     startIndex = endIndex;
   }
   return barCount;

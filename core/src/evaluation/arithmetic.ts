@@ -1,45 +1,45 @@
 import { type BinaryOperator, type UnaryOperator } from '../conditions';
 
-import { getStride, type Series } from './series';
+import { getIndexMask, type Series } from './series';
 
 type BinaryKernel = (
   result: Series,
   left: Series,
-  leftStride: number,
+  leftMask: number,
   right: Series,
-  rightStride: number,
+  rightMask: number,
 ) => void;
 
 // Each operator has its own loop, because a shared loop's callback would not be inlined.
 const BINARY_KERNELS: Readonly<Record<BinaryOperator, BinaryKernel>> = {
-  add(result, left, leftStride, right, rightStride) {
+  add(result, left, leftMask, right, rightMask) {
     for (let index = 0; index < result.length; index++) {
-      result[index] = left[index * leftStride] + right[index * rightStride];
+      result[index] = left[index & leftMask] + right[index & rightMask];
     }
   },
-  subtract(result, left, leftStride, right, rightStride) {
+  subtract(result, left, leftMask, right, rightMask) {
     for (let index = 0; index < result.length; index++) {
-      result[index] = left[index * leftStride] - right[index * rightStride];
+      result[index] = left[index & leftMask] - right[index & rightMask];
     }
   },
-  multiply(result, left, leftStride, right, rightStride) {
+  multiply(result, left, leftMask, right, rightMask) {
     for (let index = 0; index < result.length; index++) {
-      result[index] = toFiniteOrMissing(left[index * leftStride] * right[index * rightStride]);
+      result[index] = toFiniteOrMissing(left[index & leftMask] * right[index & rightMask]);
     }
   },
-  divide(result, left, leftStride, right, rightStride) {
+  divide(result, left, leftMask, right, rightMask) {
     for (let index = 0; index < result.length; index++) {
-      result[index] = toFiniteOrMissing(left[index * leftStride] / right[index * rightStride]);
+      result[index] = toFiniteOrMissing(left[index & leftMask] / right[index & rightMask]);
     }
   },
-  min(result, left, leftStride, right, rightStride) {
+  min(result, left, leftMask, right, rightMask) {
     for (let index = 0; index < result.length; index++) {
-      result[index] = Math.min(left[index * leftStride], right[index * rightStride]);
+      result[index] = Math.min(left[index & leftMask], right[index & rightMask]);
     }
   },
-  max(result, left, leftStride, right, rightStride) {
+  max(result, left, leftMask, right, rightMask) {
     for (let index = 0; index < result.length; index++) {
-      result[index] = Math.max(left[index * leftStride], right[index * rightStride]);
+      result[index] = Math.max(left[index & leftMask], right[index & rightMask]);
     }
   },
 };
@@ -50,8 +50,8 @@ function toFiniteOrMissing(value: number): number {
 }
 
 export function applyBinaryOperator(operator: BinaryOperator, left: Series, right: Series): Series {
-  const result = new Float64Array(getStride(left) === 0 ? right.length : left.length);
-  BINARY_KERNELS[operator](result, left, getStride(left), right, getStride(right));
+  const result = new Float64Array(left.length === 1 ? right.length : left.length);
+  BINARY_KERNELS[operator](result, left, getIndexMask(left), right, getIndexMask(right));
   return result;
 }
 

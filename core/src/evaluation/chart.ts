@@ -14,11 +14,24 @@ import {
 
 import { type Series } from './series';
 
-const NO_CANDLES = allocateCandles(0);
+/**
+ * The candles that each time frame's bars can come from, best first. Day bars are never built from
+ * minutes, which lack the exchange's closing price.
+ */
+const SOURCE_TIMEFRAMES: Readonly<Record<OperandTimeframe, readonly Timeframe[]>> = {
+  '1m': ['1m'],
+  '5m': ['5m', '1m'],
+  '15m': ['15m', '5m', '1m'],
+  '30m': ['30m', '15m', '5m', '1m'],
+  '1h': ['1h', '30m', '15m', '5m', '1m'],
+  '1D': ['1D'],
+  '1W': ['1D'],
+  '1M': ['1D'],
+};
 
 /**
  * Returns an instrument's candles, warm-up included. Where it has none for an intraday time
- * frame, the `1m` candles are resampled. Without any, the instrument's values are missing.
+ * frame, shorter candles are resampled. Without any, the instrument's values are missing.
  */
 export type CandleLookup = (
   instrumentId: InstrumentId,
@@ -97,11 +110,10 @@ function resolveCandles(
   timeframe: OperandTimeframe,
   schedule: MarketSchedule,
 ): Candles {
-  const resampleFrom = (sourceTimeframe: Timeframe): Candles =>
-    resampleCandles(getCandles(instrumentId, sourceTimeframe) ?? NO_CANDLES, timeframe, schedule);
-
-  if (timeframe === '1W' || timeframe === '1M') return resampleFrom('1D');
-  // Day bars are never built from minutes, which lack the exchange's closing price.
-  if (timeframe === '1D') return getCandles(instrumentId, timeframe) ?? NO_CANDLES;
-  return getCandles(instrumentId, timeframe) ?? resampleFrom('1m');
+  for (const sourceTimeframe of SOURCE_TIMEFRAMES[timeframe]) {
+    const candles = getCandles(instrumentId, sourceTimeframe);
+    if (!candles) continue;
+    return sourceTimeframe === timeframe ? candles : resampleCandles(candles, timeframe, schedule);
+  }
+  return allocateCandles(0);
 }

@@ -1,6 +1,7 @@
-import { type Comparator, type ConditionGroup } from '../conditions';
+import { type Comparator } from '../conditions';
 
-import { getStride, type Series } from './series';
+import { getIndexMask, type Series } from './series';
+import { allocateSignals, combineSignals } from './signals';
 
 const EQUALITY_TOLERANCE = 1e-9;
 
@@ -37,21 +38,21 @@ export function compareSeries(
 // The loops store Number(boolean), not a ternary: a branch on prices is often mispredicted.
 
 function markGreater(left: Series, right: Series, barCount: number): Uint8Array {
-  const signals = new Uint8Array(barCount);
-  const leftStride = getStride(left);
-  const rightStride = getStride(right);
+  const signals = allocateSignals(barCount);
+  const leftMask = getIndexMask(left);
+  const rightMask = getIndexMask(right);
   for (let index = 0; index < barCount; index++) {
-    signals[index] = Number(left[index * leftStride] > right[index * rightStride]);
+    signals[index] = Number(left[index & leftMask] > right[index & rightMask]);
   }
   return signals;
 }
 
 function markEqual(left: Series, right: Series, barCount: number): Uint8Array {
-  const signals = new Uint8Array(barCount);
-  const leftStride = getStride(left);
-  const rightStride = getStride(right);
+  const signals = allocateSignals(barCount);
+  const leftMask = getIndexMask(left);
+  const rightMask = getIndexMask(right);
   for (let index = 0; index < barCount; index++) {
-    signals[index] = Number(isNearlyEqual(left[index * leftStride], right[index * rightStride]));
+    signals[index] = Number(isNearlyEqual(left[index & leftMask], right[index & rightMask]));
   }
   return signals;
 }
@@ -62,28 +63,15 @@ function markGreaterOrEqual(left: Series, right: Series, barCount: number): Uint
 }
 
 function markCrossesAbove(left: Series, right: Series, barCount: number): Uint8Array {
-  const signals = new Uint8Array(barCount);
-  const leftStride = getStride(left);
-  const rightStride = getStride(right);
+  const signals = allocateSignals(barCount);
+  const leftMask = getIndexMask(left);
+  const rightMask = getIndexMask(right);
   let wasAtOrBelow = 0;
   for (let index = 0; index < barCount; index++) {
-    const leftValue = left[index * leftStride];
-    const rightValue = right[index * rightStride];
+    const leftValue = left[index & leftMask];
+    const rightValue = right[index & rightMask];
     signals[index] = wasAtOrBelow & Number(leftValue > rightValue);
     wasAtOrBelow = Number(leftValue <= rightValue);
-  }
-  return signals;
-}
-
-export function combineSignals(
-  op: ConditionGroup['op'],
-  left: Uint8Array,
-  right: Uint8Array,
-): Uint8Array {
-  const signals = new Uint8Array(left.length);
-  const isAnd = op === 'and';
-  for (let index = 0; index < signals.length; index++) {
-    signals[index] = isAnd ? left[index] & right[index] : left[index] | right[index];
   }
   return signals;
 }

@@ -13,10 +13,11 @@ import {
   type EvaluationContext,
   getOrCompute,
 } from './chart';
-import { combineSignals, compareSeries } from './comparison';
+import { compareSeries } from './comparison';
 import { type ConditionSnapshot } from './condition-snapshot';
 import { evaluateOperand } from './evaluate-operand';
-import { getStride, type Series } from './series';
+import { getIndexMask, type Series } from './series';
+import { allocateSignals, combineSignals, countSignals } from './signals';
 
 /** Holds one instrument's memoised series, so release it when that instrument is done. */
 export interface InstrumentEvaluation {
@@ -76,7 +77,7 @@ function createInstrumentEvaluation(chart: Chart, getChart: ChartLookup): Instru
   }
 
   function computeSignals({ op, items }: ConditionGroup): Uint8Array {
-    if (items.length === 0) return new Uint8Array(barCount);
+    if (items.length === 0) return allocateSignals(barCount);
     return items
       .map((item) =>
         isConditionGroup(item) ? computeSignals(item) : evaluateCondition(item).signals,
@@ -99,12 +100,6 @@ function createInstrumentEvaluation(chart: Chart, getChart: ChartLookup): Instru
 }
 
 function getValueOrNull(series: Series, barIndex: number): number | null {
-  const value = series[barIndex * getStride(series)];
+  const value = series[barIndex & getIndexMask(series)];
   return Number.isFinite(value) ? value : null;
-}
-
-function countSignals(signals: Uint8Array, startIndex: number): number {
-  let signalCount = 0;
-  for (let index = startIndex; index < signals.length; index++) signalCount += signals[index];
-  return signalCount;
 }

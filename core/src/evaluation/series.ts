@@ -4,9 +4,9 @@
  */
 export type Series = Float64Array;
 
-/** The value on bar `index` is `series[index * getStride(series)]`. */
-export function getStride(series: Series): number {
-  return series.length === 1 ? 0 : 1;
+/** The value on bar `index` is `series[index & mask]`. The mask maps a constant's indexes to 0. */
+export function getIndexMask(series: Series): number {
+  return series.length === 1 ? 0 : ~0;
 }
 
 /** Returns `series` with one element for each bar, also if it is a constant. */
