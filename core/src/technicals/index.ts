@@ -1,0 +1,2 @@
+export * from './compute-technical-summary';
+export * from './technical-summary';
