@@ -1,5 +1,6 @@
 import { once, upperFirst } from 'es-toolkit';
 
+import { formatInstrumentId } from '../format';
 import { getIndicator, type IndicatorDefinition } from '../indicators';
 import type { OperandTimeframe } from '../market';
 
@@ -16,7 +17,6 @@ import {
 } from './condition-tree';
 import { formatParams, type Notation, renderOperand } from './format';
 import { findMainOutput, getRefOutput, hasUnit } from './indicator-ref';
-import { formatInstrument } from './instrument-text';
 
 export const COMPARATOR_PHRASES: Readonly<Record<Comparator, string>> = {
   gt: 'is above',
@@ -65,7 +65,7 @@ function describeName({ shortName, name, category, outputs }: IndicatorDefinitio
 
 function describeSeries({ instrument, offset = 0, timeframe }: IndicatorRef): string {
   return [
-    instrument ? ` of ${formatInstrument(instrument)}` : '',
+    instrument ? ` of ${formatInstrumentId(instrument)}` : '',
     offset > 0 ? ` ${offset} ${offset === 1 ? 'bar' : 'bars'} ago` : '',
     timeframe ? ` on the ${TIMEFRAME_ADJECTIVES[timeframe]} chart` : '',
   ].join('');
@@ -120,7 +120,7 @@ function describeSide(operand: Operand, otherSide: Operand): string {
 function describeComparison({ left, comparator, right }: Condition): string {
   if (isIndicatorRef(left) && hasUnit(left, 'flag') && comparator === 'gt' && right === 0) {
     const { instrument, ...ref } = left;
-    const location = instrument ? ` in ${formatInstrument(instrument)}` : '';
+    const location = instrument ? ` in ${formatInstrumentId(instrument)}` : '';
     const verb = ref.offset ? 'formed' : 'forms';
     return `the ${describeIndicator(ref)} pattern ${verb}${location}${describeSeries(ref)}`;
   }

@@ -58,6 +58,8 @@ describe('invalid text', () => {
     ['close[501] > 5', 'close[501]', '0 to 500'],
     ['close[-1] > 5', '[', '0 to 500'],
     ['close[1][2] > 5', '[2]', 'given twice'],
+    ['rsi > 60 on 1W', 'on', 'after the indicator'],
+    ['close is 2% above open', 'above', 'open * 1.02'],
     ['rsi on 2h > 5', '2h', 'Choose a time frame'],
     ['EMA(close on 1D, 5) on 1W > 5', 'close on 1D', 'shorter than the 1W'],
     ['close > vwap on 1D', 'vwap on 1D', 'intraday'],

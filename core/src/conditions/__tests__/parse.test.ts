@@ -102,6 +102,8 @@ describe('spellings', () => {
     ['macd(5) > 0', 'MACD(5, 26, 9) > 0'],
     ['close > supertrend 7 2.5', 'close > Supertrend(7, 2.5)'],
     ['close > pivot r1', 'close > Pivot.r1'],
+    ['close < pivot s1', 'close < Pivot.s1'],
+    ['Close above ema 20. ', 'close > EMA(20)'],
     ['close > bollinger upper band', 'close > BBands(20, 2).upper'],
     ['close > bb top(20, 2, ema)', 'close > BBands(20, 2, EMA).upper'],
     ['close < opening range 30 low', 'close < OpeningRange(30).low'],
@@ -140,6 +142,7 @@ describe('spellings', () => {
         for (const { field } of outputs) {
           const expected = outputs.length > 1 ? { key, field } : { key };
           expect(readCondition(`close > ${spelling}.${field}`).right).toMatchObject(expected);
+          expect(readCondition(`close > ${spelling} ${field}`).right).toMatchObject(expected);
         }
       }
     }

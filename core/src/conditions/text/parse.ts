@@ -1,4 +1,5 @@
 import type { IToken } from 'chevrotain';
+import { dropRightWhile } from 'es-toolkit';
 
 import {
   type Condition,
@@ -48,7 +49,8 @@ function parseOrThrow(text: string, options: ParseOptions): ConditionItem {
     const message = `Maximum ${MAX_CONDITIONS} conditions of ${MAX_CONDITION_LENGTH} characters each`;
     throw new ParseError(message, wholeRange);
   }
-  const tokens = tokenize(text);
+  // A phone keyboard turns a double space into a full stop.
+  const tokens = dropRightWhile(tokenize(text), (token) => isToken(token, Tokens.Dot));
   rejectOversizedTokens(tokens);
   const tree = parseSyntaxTree(tokens, text);
   rejectAmbiguousPunctuation(tokens);

@@ -98,7 +98,13 @@ function explainUnsupportedToken(
   }
   if (token.image === '[') return `${LIMIT_MESSAGES.offset}, like close[1]`;
   if (/^["“”'‘’]$/.test(token.image)) return 'Add the closing quote';
+  if (isToken(previousToken, Tokens.Percentage) && isToken(token, Tokens.AnyComparator)) {
+    return 'Multiply for a percentage above or below, like close > open * 1.02 for 2% above';
+  }
   if (!isToken(previousToken, Tokens.PlainNumber)) return undefined;
+  if (isToken(token, Tokens.On, Tokens.Of)) {
+    return `Put "${token.image}" straight after the indicator that it applies to`;
+  }
   if (/^(m|mn|millions?|b|bn)$/i.test(token.image)) {
     return 'Write an amount in full or in lakhs, like 10 lakh, and a time frame after "on"';
   }

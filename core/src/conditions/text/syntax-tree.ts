@@ -27,7 +27,7 @@ export interface IndicatorNode extends TextRange {
 }
 
 /** A bracketed expression with qualifiers: `(high - low)[1]`. */
-export interface QualifiedNode extends TextRange {
+interface QualifiedNode extends TextRange {
   kind: 'qualified';
   operand: SyntaxNode;
   qualifiers: Qualifiers;

@@ -44,9 +44,10 @@ export function foldName(name: string): string {
   return name.toLowerCase().replace(IGNORED_CHARACTERS, '').replace(/−/g, '-');
 }
 
-/** `rsi14` is a name and a period, but `T35` is not `T3` and a period. */
-function isNameBoundary(lastCharacter: string, nextCharacter: string): boolean {
-  return !(/\d/.test(lastCharacter) ? /[a-z\d]/i : /[a-z]/i).test(nextCharacter);
+/** `rsi14` is a name and a period, but `T35` is not `T3` and 5, nor `pivot s1` `pivots` and 1. */
+function isNameBoundary(typedName: string, nextCharacter: string): boolean {
+  const endsInFragment = /(\d|\s[a-z])$/i.test(typedName);
+  return !(endsInFragment ? /[a-z\d]/i : /[a-z]/i).test(nextCharacter);
 }
 
 /** Looks up values by names of one or more words. */
@@ -82,8 +83,9 @@ export class Vocabulary<Value> {
       if (character === '') continue;
       name += character;
       if (!this.prefixes.has(name)) break;
-      if (this.valuesByName.has(name) && isNameBoundary(character, text.charAt(index + 1))) {
-        match = text.slice(0, index + 1);
+      const typedName = text.slice(0, index + 1);
+      if (this.valuesByName.has(name) && isNameBoundary(typedName, text.charAt(index + 1))) {
+        match = typedName;
       }
     }
     return match;
