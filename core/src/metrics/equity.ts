@@ -50,7 +50,7 @@ export class EquityLedger {
     const { timeline, pnlChanges } = this;
     const { times, equity } = this.rowBuffer;
     const { side, timeframe } = this.rules;
-    const valuationTimes = getValuationTimes(instrument, timeframe);
+    const { baseTimes, offsetMs } = getValuationTimes(instrument, timeframe);
     const closes = instrument.bars.close;
     let realisedEquity = ROW_STARTING_EQUITY;
     let pointCount = 0;
@@ -61,16 +61,17 @@ export class EquityLedger {
       const entryBarIndex = findLowerBound(instrument.bars.time, trade.entryBarTime);
       const exitBarIndex = entryBarIndex + trade.holdBars;
       const rupeesPerPct = calculateTradeValue(trade, trade.entryPrice) / 100;
-      let timelineIndex = findLowerBound(timeline, valuationTimes[entryBarIndex]);
+      let timelineIndex = findLowerBound(timeline, baseTimes[entryBarIndex] + offsetMs);
       let previousPnlPct = 0;
       this.openTradeCountChanges[timelineIndex + 1]++;
       for (let barIndex = entryBarIndex; barIndex <= exitBarIndex; barIndex++) {
-        while (timeline[timelineIndex] < valuationTimes[barIndex]) timelineIndex++;
+        const time = baseTimes[barIndex] + offsetMs;
+        while (timeline[timelineIndex] < time) timelineIndex++;
         const price = barIndex < exitBarIndex ? closes[barIndex] : trade.exitPrice;
         const pnlPct = calculatePnlPct(side, trade.entryPrice, price);
         pnlChanges[timelineIndex] += (pnlPct - previousPnlPct) * rupeesPerPct;
         previousPnlPct = pnlPct;
-        times[pointCount] = valuationTimes[barIndex];
+        times[pointCount] = time;
         equity[pointCount++] = realisedEquity + pnlPct;
       }
       this.openTradeCountChanges[timelineIndex + 1]--;
@@ -78,7 +79,7 @@ export class EquityLedger {
       realisedEquity += trade.pnlPct;
     }
 
-    const endTime = valuationTimes.at(-1) ?? timeline[0];
+    const endTime = baseTimes[baseTimes.length - 1] + offsetMs;
     if (endTime > times[pointCount - 1]) {
       times[pointCount] = endTime;
       equity[pointCount++] = realisedEquity;

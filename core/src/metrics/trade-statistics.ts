@@ -58,7 +58,9 @@ type NetTradeStatistics = Pick<
 >;
 
 /** `trades` must be in the order in which they ended. */
-export function calculateNetTradeStatistics(trades: readonly Trade[]): NetTradeStatistics {
+export function calculateNetTradeStatistics(
+  trades: readonly Pick<Trade, 'netPnl' | 'exitReason'>[],
+): NetTradeStatistics {
   const netPnls = trades.map((trade) => trade.netPnl);
   const gains = netPnls.filter((netPnl) => netPnl > 0);
   const lossAmounts = netPnls.filter((netPnl) => netPnl < 0).map(Math.abs);

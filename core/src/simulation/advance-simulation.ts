@@ -93,22 +93,21 @@ export function advanceSimulation(input: AdvanceInput): {
   return { state, events };
 }
 
-/** Returns `trade` after a split or bonus that turns each share into `shareRatio` shares. */
+/** Returns `trade` after a split or bonus. `priceRatio` is the new price over the old. */
 export function rescaleOpenTrade(
   trade: OpenTrade,
   rules: LevelRules,
-  shareRatio: number,
+  priceRatio: number,
 ): OpenTrade {
-  const entryPrice = trade.entryPrice / shareRatio;
-  const bestPrice = trade.bestPrice / shareRatio;
+  const entryPrice = trade.entryPrice * priceRatio;
+  const bestPrice = trade.bestPrice * priceRatio;
   return {
     ...trade,
-    // A fraction of a share is paid out in cash. The epsilon keeps 3 × (4 / 3) at 4.
-    quantity: Math.floor(trade.quantity * shareRatio + 1e-6),
+    quantity: Math.round(trade.quantity / priceRatio),
     entryPrice,
     bestPrice,
-    worstPrice: trade.worstPrice / shareRatio,
-    lastPrice: trade.lastPrice / shareRatio,
+    worstPrice: trade.worstPrice * priceRatio,
+    lastPrice: trade.lastPrice * priceRatio,
     stopPrice: calculateStopPrice(rules, entryPrice, bestPrice),
     targetPrice: calculateTargetPrice(rules, entryPrice),
   };

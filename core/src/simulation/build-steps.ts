@@ -1,44 +1,52 @@
-import { type Candles, concatCandles, MINUTE_MS, sliceCandles } from '../market';
+import { type Candles, concatCandles, sliceCandles } from '../market';
 
-import { addCloseTimes, type TimedCandles } from './timed-candles';
+import { addFinalMinutes, type TimedCandles } from './timed-candles';
 
-/** Returns the steps in which an open trade is followed: `minutes`, plus each bar that has none. */
-export function buildSteps(bars: TimedCandles, minutes: Candles): TimedCandles {
-  const minuteCount = minutes.time.length;
+function sliceSteps(steps: TimedCandles, startIndex: number, endIndex?: number): TimedCandles {
+  return addFinalMinutes(
+    sliceCandles(steps, startIndex, endIndex),
+    steps.finalMinute.subarray(startIndex, endIndex),
+  );
+}
+
+function concatSteps(parts: readonly TimedCandles[]): TimedCandles {
+  const candles = concatCandles(parts);
+  const finalMinute = new Float64Array(candles.time.length);
+  let offset = 0;
+  for (const part of parts) {
+    finalMinute.set(part.finalMinute, offset);
+    offset += part.time.length;
+  }
+  return addFinalMinutes(candles, finalMinute);
+}
+
+/** Returns the steps in which an open trade is followed: the minutes, plus each bar that has none. */
+export function buildSteps(bars: TimedCandles, minuteCandles: Candles): TimedCandles {
+  const minuteCount = minuteCandles.time.length;
   if (minuteCount === 0) return bars;
 
-  const parts: Candles[] = [];
-  const closeTimes = new Float64Array(minuteCount + bars.time.length);
-  let stepCount = 0;
+  const minutes = addFinalMinutes(minuteCandles, minuteCandles.time);
+  const parts: TimedCandles[] = [];
   let minuteIndex = 0;
   let partStartIndex = 0;
-  const takeMinutesBefore = (time: number): void => {
-    for (; minuteIndex < minuteCount && minutes.time[minuteIndex] < time; minuteIndex++) {
-      closeTimes[stepCount++] = minutes.time[minuteIndex] + MINUTE_MS;
-    }
-  };
-
   let barIndex = 0;
   while (barIndex < bars.time.length) {
-    takeMinutesBefore(bars.time[barIndex]);
+    while (minuteIndex < minuteCount && minutes.time[minuteIndex] < bars.time[barIndex])
+      minuteIndex++;
     const nextMinuteTime = minuteIndex < minuteCount ? minutes.time[minuteIndex] : Infinity;
     const gapStartIndex = barIndex;
-    while (barIndex < bars.time.length && bars.closeTime[barIndex] <= nextMinuteTime) {
-      closeTimes[stepCount++] = bars.closeTime[barIndex++];
-    }
-    if (barIndex === gapStartIndex) {
-      barIndex++;
-    } else {
+    while (barIndex < bars.time.length && bars.finalMinute[barIndex] < nextMinuteTime) barIndex++;
+    if (barIndex > gapStartIndex) {
       parts.push(
-        sliceCandles(minutes, partStartIndex, minuteIndex),
-        sliceCandles(bars, gapStartIndex, barIndex),
+        sliceSteps(minutes, partStartIndex, minuteIndex),
+        sliceSteps(bars, gapStartIndex, barIndex),
       );
       partStartIndex = minuteIndex;
+    } else {
+      barIndex++;
     }
   }
-  takeMinutesBefore(Infinity);
-
-  const steps =
-    parts.length === 0 ? minutes : concatCandles([...parts, sliceCandles(minutes, partStartIndex)]);
-  return addCloseTimes(steps, closeTimes.subarray(0, stepCount));
+  return parts.length === 0
+    ? minutes
+    : concatSteps([...parts, sliceSteps(minutes, partStartIndex)]);
 }

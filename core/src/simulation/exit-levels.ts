@@ -1,6 +1,6 @@
 import type { StrategyRules } from '../strategies';
 
-import type { TimedCandles } from './timed-candles';
+import { getCloseTime, type TimedCandles } from './timed-candles';
 import { type Exit, getDirection, type OpenTrade } from './trade';
 
 export type LevelRules = Pick<
@@ -86,7 +86,7 @@ export function followSteps(
   trade.lastPrice = isGap ? opens[index] : level;
   trade.lastPriceTime = steps.time[index];
   return {
-    time: steps.closeTime[index],
+    time: getCloseTime(steps, index),
     reason: isStopped ? getStopReason(trade, rules) : 'target',
     touchedStopAndTarget:
       isStopped && !isGap && direction * favourablePrices[index] >= targetTrigger,

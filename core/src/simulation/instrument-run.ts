@@ -4,7 +4,7 @@ import { calculateStopPrice, calculateTargetPrice, followSteps } from './exit-le
 import type { PreparedInstrument } from './prepare-instrument';
 import type { RunSettings } from './run-settings';
 import type { InstrumentState } from './simulation-state';
-import { countClosedBy } from './timed-candles';
+import { countClosedBy, getCloseTime } from './timed-candles';
 import {
   type ClosedTrade,
   closeTrade,
@@ -87,8 +87,8 @@ export class InstrumentRun {
     const { startTime, endTime, entersAtNextOpen } = this.settings;
     while (this.entrySignalIndex < entryBarIndices.length) {
       const barIndex = entryBarIndices[this.entrySignalIndex++];
-      if (bars.closeTime[barIndex] > endTime) break;
-      if (bars.time[barIndex] < this.state.cursor || bars.closeTime[barIndex] <= startTime)
+      if (getCloseTime(bars, barIndex) > endTime) break;
+      if (bars.time[barIndex] < this.state.cursor || getCloseTime(bars, barIndex) <= startTime)
         continue;
       const candidate = entersAtNextOpen
         ? this.fillAtNextOpen(barIndex)
@@ -97,7 +97,7 @@ export class InstrumentRun {
     }
     const closedBarCount = countClosedBy(bars, endTime);
     if (closedBarCount > 0) {
-      this.state.cursor = Math.max(this.state.cursor, bars.closeTime[closedBarCount - 1]);
+      this.state.cursor = Math.max(this.state.cursor, getCloseTime(bars, closedBarCount - 1));
     }
     return null;
   }
@@ -105,7 +105,7 @@ export class InstrumentRun {
   private fillAtClose(barIndex: number): EntryCandidate | null {
     const { bars } = this.instrument;
     const { endTime, isFinal } = this.settings;
-    const time = bars.closeTime[barIndex];
+    const time = getCloseTime(bars, barIndex);
     const deadline = this.findDeadline(time);
     const endsAtWindow = deadline?.reason === 'window' && deadline.time <= endTime;
     const closesAsBacktestEnds = isFinal && !endsAtWindow && !this.hasStepBetween(time, endTime);
@@ -118,7 +118,7 @@ export class InstrumentRun {
     const { bars } = this.instrument;
     if (!this.isBarClosed(barIndex + 1)) return null;
     const time = bars.time[barIndex + 1];
-    const deadline = this.findDeadline(bars.closeTime[barIndex]);
+    const deadline = this.findDeadline(getCloseTime(bars, barIndex));
     if (deadline && !this.hasStepBetween(time, deadline.time)) return null;
     return { type: 'entry', time, price: bars.open[barIndex + 1], barIndex, deadline };
   }
@@ -148,7 +148,7 @@ export class InstrumentRun {
       return this.followUntil(trade, horizon) ?? deadlineExit ?? finalExit;
     }
 
-    const signalTime = bars.closeTime[signalBarIndex];
+    const signalTime = getCloseTime(bars, signalBarIndex);
     const levelExit = this.followUntil(trade, signalTime);
     if (levelExit || !exitsAtNextOpen) return levelExit ?? createExit(signalTime, 'exit');
     trade.lastPrice = bars.open[signalBarIndex + 1];
@@ -164,7 +164,7 @@ export class InstrumentRun {
       if (bars.time[barIndex] <= trade.entryBarTime) continue;
       const isFillable = this.settings.exitsAtNextOpen
         ? this.isBarClosed(barIndex + 1) && bars.time[barIndex + 1] < horizon
-        : bars.closeTime[barIndex] <= horizon;
+        : getCloseTime(bars, barIndex) <= horizon;
       return isFillable ? barIndex : null;
     }
     return null;
@@ -182,14 +182,14 @@ export class InstrumentRun {
     if (endIndex > startIndex) {
       trade.lastPrice = steps.close[endIndex - 1];
       trade.lastPriceTime = steps.time[endIndex - 1];
-      state.cursor = steps.closeTime[endIndex - 1];
+      state.cursor = getCloseTime(steps, endIndex - 1);
     }
     // A day bar's close is the exchange's closing price, which comes after the last minute's.
     const barIndex = countClosedBy(bars, time) - 1;
-    if (barIndex >= 0 && bars.closeTime[barIndex] >= state.cursor) {
+    if (barIndex >= 0 && getCloseTime(bars, barIndex) >= state.cursor) {
       trade.lastPrice = bars.close[barIndex];
       trade.lastPriceTime = this.getCloseFillTime(barIndex);
-      state.cursor = bars.closeTime[barIndex];
+      state.cursor = getCloseTime(bars, barIndex);
     }
     return null;
   }
@@ -198,18 +198,18 @@ export class InstrumentRun {
   private getCloseFillTime(barIndex: number): number {
     const { bars, steps } = this.instrument;
     if (steps === bars || this.settings.rules.timeframe === '1D') return bars.time[barIndex];
-    return steps.time[countClosedBy(steps, bars.closeTime[barIndex]) - 1];
+    return steps.time[countClosedBy(steps, getCloseTime(bars, barIndex)) - 1];
   }
 
   private isBarClosed(barIndex: number): boolean {
-    const { closeTime } = this.instrument.bars;
-    return barIndex < closeTime.length && closeTime[barIndex] <= this.settings.endTime;
+    const { bars } = this.instrument;
+    return barIndex < bars.time.length && getCloseTime(bars, barIndex) <= this.settings.endTime;
   }
 
   private hasStepBetween(startTime: number, endTime: number): boolean {
-    const { time, closeTime } = this.instrument.steps;
-    const index = findLowerBound(time, startTime);
-    return index < time.length && closeTime[index] <= endTime;
+    const { steps } = this.instrument;
+    const index = findLowerBound(steps.time, startTime);
+    return index < steps.time.length && getCloseTime(steps, index) <= endTime;
   }
 }
 

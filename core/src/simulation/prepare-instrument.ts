@@ -1,4 +1,4 @@
-import { computeBarCloseTimes, sliceClosedBars } from '../bars';
+import { sliceClosedBars } from '../bars';
 import { getTradingRestriction } from '../brokers';
 import type { MarketSchedule } from '../calendar';
 import { CallError } from '../calls';
@@ -17,7 +17,7 @@ import type { StrategyRules } from '../strategies';
 
 import { buildSteps } from './build-steps';
 import { type ContractRoll, type ExpiryRecord, listContractRolls } from './contract-rolls';
-import { addCloseTimes, type TimedCandles } from './timed-candles';
+import { createTimedCandles, getCloseTime, type TimedCandles } from './timed-candles';
 import { isInsideWindow, parseWindow } from './trading-window';
 
 /** What a run can see. Every id is as the strategy or its conditions state it. */
@@ -46,29 +46,34 @@ export interface PreparedInstrument {
   bars: TimedCandles;
   steps: TimedCandles;
   /** Ascending indices into `bars` where the entry condition is true, inside the window. */
-  entryBarIndices: readonly number[];
+  entryBarIndices: Int32Array;
   /** Ascending indices into `bars` where the exit condition is true. */
-  exitBarIndices: readonly number[];
+  exitBarIndices: Int32Array;
 }
 
-function listSignalIndices(signals: Uint8Array): number[] {
+function listSignalIndices(
+  signals: Uint8Array,
+  isAllowed?: (index: number) => boolean,
+): Int32Array {
   const indices: number[] = [];
-  for (let index = 0; index < signals.length; index++) {
-    if (signals[index] !== 0) indices.push(index);
+  // The native search crosses the stretches between signals faster than a loop does.
+  for (let index = signals.indexOf(1); index >= 0; index = signals.indexOf(1, index)) {
+    for (; index < signals.length && signals[index] === 1; index++) {
+      if (!isAllowed || isAllowed(index)) indices.push(index);
+    }
   }
-  return indices;
+  return new Int32Array(indices);
 }
 
-/** Returns the indices of the non-zero `signals` whose bars close inside the trading window. */
+/** Returns the indices of the ones in `signals` whose bars close inside the trading window. */
 export function listEntryBarIndices(
   signals: Uint8Array,
   bars: TimedCandles,
   rules: StrategyRules,
-): number[] {
-  const indices = listSignalIndices(signals);
-  if (indices.length === 0 || !isIntraday(rules.timeframe)) return indices;
+): Int32Array {
+  if (!isIntraday(rules.timeframe)) return listSignalIndices(signals);
   const window = parseWindow(rules);
-  return indices.filter((index) => isInsideWindow(window, bars.closeTime[index]));
+  return listSignalIndices(signals, (index) => isInsideWindow(window, getCloseTime(bars, index)));
 }
 
 function requireLotSize(contract: Instrument): number {
@@ -97,7 +102,7 @@ export function prepareInstrument(input: PreparationInput): PreparedInstrument {
   const warmUpBarCount = sliceClosedBars(signalSource.bars, timeframe, schedule, startTime - 1).time
     .length;
   const candles = sliceCandles(signalSource.bars, warmUpBarCount);
-  const bars = addCloseTimes(candles, computeBarCloseTimes(candles, timeframe, schedule));
+  const bars = createTimedCandles(candles, timeframe, schedule);
   const entrySignals = signalSource.computeSignals(entry).subarray(warmUpBarCount);
   const exitSignals = exit && signalSource.computeSignals(exit).subarray(warmUpBarCount);
 
@@ -110,7 +115,7 @@ export function prepareInstrument(input: PreparationInput): PreparedInstrument {
     bars,
     steps: prepareSteps(input, bars),
     entryBarIndices: listEntryBarIndices(entrySignals, bars, rules),
-    exitBarIndices: exitSignals ? listSignalIndices(exitSignals) : [],
+    exitBarIndices: exitSignals ? listSignalIndices(exitSignals) : new Int32Array(),
   };
 }
 
