@@ -30,7 +30,7 @@ export const faultSchema = requestScopeSchema.extend({
   seed: z.int().default(0),
   delayMs: z.int().nonnegative().default(1000),
 });
-export type Fault = z.infer<typeof faultSchema>;
+type Fault = z.infer<typeof faultSchema>;
 
 export class FaultInjector {
   private activeFaults: { fault: Fault; remainingCount: number; random: SeededRandom }[] = [];

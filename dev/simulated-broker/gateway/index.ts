@@ -1,3 +1,4 @@
+export * from './candles-reply';
 export * from './consent-routes';
 export * from './depth';
 export * from './fault-injector';

@@ -8,20 +8,11 @@ import {
   toExchangeDate,
   toTimeOfDay,
 } from '@candlewright/core/market';
-import { memoize } from 'es-toolkit';
-
-// Memoised, because one history reply formats tens of thousands of times.
-const formatDate = memoize(toExchangeDate);
-const formatMinute = memoize(toTimeOfDay);
 
 /** Returns `yyyy-MM-dd HH:mm:ss` in exchange time, without an offset. */
 export function formatTimestamp(time: number): string {
   const seconds = String(Math.floor((time % MINUTE_MS) / 1000)).padStart(2, '0');
-  return `${formatDate(getDayStart(time))} ${formatMinute(getMinuteOfDay(time))}:${seconds}`;
-}
-
-export function formatBarTime(time: number, offset: '+0530' | '+05:30'): string {
-  return `${formatDate(getDayStart(time))}T${formatMinute(getMinuteOfDay(time))}:00${offset}`;
+  return `${toExchangeDate(time)} ${toTimeOfDay(getMinuteOfDay(time))}:${seconds}`;
 }
 
 /** Returns the first `timeOfDay` after `time`. */

@@ -6,8 +6,8 @@ import { z } from 'zod';
 
 import {
   type BrokerEnv,
+  createCandlesReply,
   createSuccessReply,
-  formatBarTime,
   formatDepth,
   formatTimestamp,
   type Guard,
@@ -90,13 +90,9 @@ export function createMarketRoutes({ market, clock }: Simulation, guard: Guard):
         throw createInputError('invalid segment for continuous data');
       }
 
-      const candles = market
-        .getBars({ listing, interval, startTime: from, endTime: to + 1, isContinuous: continuous })
-        .map(({ time, open, high, low, close, volume }) => {
-          const candle = [formatBarTime(time, '+0530'), open, high, low, close, volume];
-          return oi ? [...candle, 0] : candle;
-        });
-      return createSuccessReply({ candles });
+      const range = { startTime: from, endTime: to + 1 };
+      const bars = market.getBars({ listing, interval, ...range, isContinuous: continuous });
+      return createCandlesReply(bars, { utcOffset: '+0530', hasOpenInterest: oi });
     },
   );
 

@@ -10,13 +10,7 @@ import { addMonths, format, parseISO } from 'date-fns';
 import { Hono, type HonoRequest } from 'hono';
 import { z } from 'zod';
 
-import {
-  type BrokerEnv,
-  createSuccessReply,
-  formatBarTime,
-  type Guard,
-  type Simulation,
-} from '../gateway';
+import { type BrokerEnv, createCandlesReply, type Guard, type Simulation } from '../gateway';
 import { type Bar, type BarQuery, groupBars, type Listing } from '../market';
 
 import { getInstrumentKey } from './instruments';
@@ -58,7 +52,7 @@ export function createHistoryRoutes({ market, clock }: Simulation, guard: Guard)
     market.findListing(getInstrumentKey, request.param('key') ?? '');
   const guardHistory = guard('history', findListing);
 
-  function createCandlesReply(
+  function serveHistory(
     request: HonoRequest,
     barSize: BarSize,
     startTime: number,
@@ -72,13 +66,14 @@ export function createHistoryRoutes({ market, clock }: Simulation, guard: Guard)
       startTime,
       endTime,
     });
-    return createSuccessReply({ candles: groupDayBars(bars, barSize).map(formatCandle).reverse() });
+    const newestFirst = groupDayBars(bars, barSize).toReversed();
+    return createCandlesReply(newestFirst, { utcOffset: '+05:30', hasOpenInterest: true });
   }
 
   routes.get('/intraday/:key/:unit/:interval', guardHistory, ({ req: request }) => {
     const barSize = parseFields(todayBarSizeSchema, request.param(), ERROR_CODES);
     const todayStart = getDayStart(clock.now());
-    return createCandlesReply(request, barSize, todayStart, todayStart + DAY_MS);
+    return serveHistory(request, barSize, todayStart, todayStart + DAY_MS);
   });
 
   routes.get('/:key/:unit/:interval/:toDate/:fromDate?', guardHistory, ({ req: request }) => {
@@ -90,7 +85,7 @@ export function createHistoryRoutes({ market, clock }: Simulation, guard: Guard)
     if (fromDate > toDate || fromDate < earliestDate) {
       throw new UpstoxError(400, ERROR_CODES.fromDate, 'Invalid date range');
     }
-    return createCandlesReply(
+    return serveHistory(
       request,
       barSize,
       Math.max(parseExchangeDate(fromDate), parseExchangeDate(historyStart)),
@@ -119,8 +114,4 @@ function groupDayBars(bars: Bar[], { unit }: BarSize): Bar[] {
   if (unit === 'weeks') return groupBars(bars, (time) => time - (getWeekday(time) - 1) * DAY_MS);
   if (unit !== 'months') return bars;
   return groupBars(bars, (time) => parseExchangeDate(`${toExchangeDate(time).slice(0, 7)}-01`));
-}
-
-function formatCandle({ time, open, high, low, close, volume }: Bar): unknown[] {
-  return [formatBarTime(time, '+05:30'), open, high, low, close, volume, 0];
 }
