@@ -5,7 +5,7 @@ import fc from 'fast-check';
 import { computeIndicator, getIndicator, type IndicatorRequest } from '..';
 import { type Candles, createCandlesFromRows, DAY_MS, MINUTE_MS } from '../../market';
 
-export const FIXTURE_DIRECTORY = join(__dirname, 'fixtures');
+export const FIXTURE_DIRECTORY = join(import.meta.dirname, 'fixtures');
 export const BARS_PER_DAY = 75;
 
 const FIRST_OPEN = Date.parse('2024-01-01T09:15:00+05:30');

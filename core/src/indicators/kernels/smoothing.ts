@@ -24,14 +24,31 @@ export function smoothExponentially(
   if (seedEnd > length) return result;
 
   const seedValues = values.subarray(seedEnd - seedLength, seedEnd);
-  let average = computeSma(seedValues, seedLength)[seedLength - 1];
-  result[seedEnd - 1] = average;
-  for (let index = seedEnd; index < length; index++) {
-    const next = average + weight * (values[index] - average);
-    result[index] = next;
-    if (!Number.isNaN(next)) average = next;
-  }
+  result[seedEnd - 1] = computeSma(seedValues, seedLength)[seedLength - 1];
+  extendAverage(result, values, seedEnd, 1 - weight);
   return result;
+}
+
+/**
+ * Tracks the average's distance from the latest value. That is exact on constant values, and each
+ * bar waits on two operations of the previous bar instead of three.
+ */
+function extendAverage(
+  result: Float64Array,
+  values: Float64Array,
+  startIndex: number,
+  decay: number,
+): void {
+  let previous = result[startIndex - 1];
+  let distance = 0;
+  for (let index = startIndex; index < values.length; index++) {
+    const value = values[index];
+    if (!Number.isNaN(value)) {
+      distance = decay * (distance + (previous - value));
+      previous = value;
+    }
+    result[index] = value + distance;
+  }
 }
 
 /** Returns the exclusive end of the first run of `seedLength` values, or `length + 1` if none. */
@@ -64,19 +81,25 @@ export function computeRsi(values: Float64Array, period: number): Float64Array {
   const { length } = values;
   const firstIndex = findFirstValueIndex(values);
   const seedIndex = firstIndex + period;
-  const result = new Float64Array(length);
-  const decay = 1 - 1 / period;
+  const result = new Float64Array(length).fill(NaN, 0, seedIndex);
+  if (seedIndex >= length) return result;
+
   let netChange = 0;
   let totalChange = 0;
-  let rsi = 50;
-  for (let index = firstIndex + 1; index < length; index++) {
+  for (let index = firstIndex + 1; index <= seedIndex; index++) {
     const change = values[index] - values[index - 1];
-    const retained = index > seedIndex ? decay : 1;
-    netChange = netChange * retained + change;
-    totalChange = totalChange * retained + Math.abs(change);
-    // An unchanged price keeps the ratio. Recomputing it would add noise that StochRSI magnifies.
-    if (change !== 0) rsi = 50 + 50 * (netChange / totalChange);
-    result[index] = rsi;
+    netChange += change;
+    totalChange += Math.abs(change);
   }
-  return result.fill(NaN, 0, seedIndex);
+  result[seedIndex] = totalChange === 0 ? 50 : 50 + 50 * (netChange / totalChange);
+
+  const decay = 1 - 1 / period;
+  for (let index = seedIndex + 1; index < length; index++) {
+    const change = values[index] - values[index - 1];
+    netChange = netChange * decay + change;
+    totalChange = totalChange * decay + Math.abs(change);
+    // An unchanged price keeps the ratio. Recomputing it would add noise that StochRSI magnifies.
+    result[index] = change === 0 ? result[index - 1] : 50 + 50 * (netChange / totalChange);
+  }
+  return result;
 }

@@ -1,6 +1,4 @@
 import type { Candles } from '../../market';
-import { computeRange, computeSignedBody } from '../formulas/bar-prices';
-import { computeAbsolute, computeSma } from '../kernels';
 
 export const BULLISH = 1;
 export const BEARISH = -1;
@@ -18,21 +16,16 @@ export class CandleShapes {
   readonly high: Float64Array;
   readonly low: Float64Array;
   readonly close: Float64Array;
-  readonly body: Float64Array;
-  private readonly averageBody: Float64Array;
-  private readonly averageRange: Float64Array;
-  private readonly recentRange: Float64Array;
 
   constructor(candles: Candles) {
-    const range = computeRange(candles);
     this.open = candles.open;
     this.high = candles.high;
     this.low = candles.low;
     this.close = candles.close;
-    this.body = computeAbsolute(computeSignedBody(candles));
-    this.averageBody = computeSma(this.body, SIZE_PERIOD);
-    this.averageRange = computeSma(range, SIZE_PERIOD);
-    this.recentRange = computeSma(range, DISTANCE_PERIOD);
+  }
+
+  getBody(index: number): number {
+    return Math.abs(this.close[index] - this.open[index]);
   }
 
   /** A bar that closes at its open counts as bullish. */
@@ -58,31 +51,31 @@ export class CandleShapes {
 
   /** Returns the length below which a body or a shadow counts as absent. */
   getNegligibleLength(index: number): number {
-    return 0.1 * this.averageRange[index - 1];
+    return 0.1 * getMeanDistance(this.high, this.low, index, SIZE_PERIOD);
   }
 
   getEqualDistance(index: number): number {
-    return 0.05 * this.recentRange[index - 1];
+    return 0.05 * getMeanDistance(this.high, this.low, index, DISTANCE_PERIOD);
   }
 
   getNearDistance(index: number): number {
-    return 0.2 * this.recentRange[index - 1];
+    return 0.2 * getMeanDistance(this.high, this.low, index, DISTANCE_PERIOD);
   }
 
   getFarDistance(index: number): number {
-    return 0.6 * this.recentRange[index - 1];
+    return 0.6 * getMeanDistance(this.high, this.low, index, DISTANCE_PERIOD);
   }
 
   hasLongBody(index: number): boolean {
-    return this.body[index] > this.averageBody[index - 1];
+    return this.getBody(index) > getMeanDistance(this.close, this.open, index, SIZE_PERIOD);
   }
 
   hasShortBody(index: number): boolean {
-    return this.body[index] < this.averageBody[index - 1];
+    return this.getBody(index) < getMeanDistance(this.close, this.open, index, SIZE_PERIOD);
   }
 
   isDoji(index: number): boolean {
-    return this.body[index] <= this.getNegligibleLength(index);
+    return this.getBody(index) <= this.getNegligibleLength(index);
   }
 
   lacksUpperShadow(index: number): boolean {
@@ -99,4 +92,21 @@ export class CandleShapes {
       ? this.getBodyBottom(index) > this.getBodyTop(index - 1)
       : this.getBodyTop(index) < this.getBodyBottom(index - 1);
   }
+}
+
+/**
+ * Averages the `barCount` bars before `endIndex`. Most bars fail a pattern's first test, so this is
+ * cheaper on demand than as a series.
+ */
+function getMeanDistance(
+  from: Float64Array,
+  to: Float64Array,
+  endIndex: number,
+  barCount: number,
+): number {
+  let total = 0;
+  for (let index = endIndex - barCount; index < endIndex; index++) {
+    total += Math.abs(from[index] - to[index]);
+  }
+  return total / barCount;
 }

@@ -7,7 +7,7 @@ function hasHammerShape(shapes: CandleShapes, index: number): boolean {
   return (
     shapes.lacksUpperShadow(index) &&
     shapes.hasShortBody(index) &&
-    shapes.getLowerShadow(index) > shapes.body[index]
+    shapes.getLowerShadow(index) > shapes.getBody(index)
   );
 }
 
@@ -15,7 +15,7 @@ function hasInvertedHammerShape(shapes: CandleShapes, index: number): boolean {
   return (
     shapes.lacksLowerShadow(index) &&
     shapes.hasShortBody(index) &&
-    shapes.getUpperShadow(index) > shapes.body[index]
+    shapes.getUpperShadow(index) > shapes.getBody(index)
   );
 }
 
@@ -108,7 +108,7 @@ export const ONE_BAR_PATTERNS: readonly IndicatorDefinition[] = [
     lookback: SIZE_PERIOD,
     isMatch: (shapes, index) =>
       shapes.isDoji(index) &&
-      Math.max(shapes.getUpperShadow(index), shapes.getLowerShadow(index)) > shapes.body[index],
+      Math.max(shapes.getUpperShadow(index), shapes.getLowerShadow(index)) > shapes.getBody(index),
   }),
   definePattern({
     key: 'spinningTop',
@@ -118,7 +118,7 @@ export const ONE_BAR_PATTERNS: readonly IndicatorDefinition[] = [
     lookback: SIZE_PERIOD,
     isMatch: (shapes, index) =>
       shapes.hasShortBody(index) &&
-      Math.min(shapes.getUpperShadow(index), shapes.getLowerShadow(index)) > shapes.body[index],
+      Math.min(shapes.getUpperShadow(index), shapes.getLowerShadow(index)) > shapes.getBody(index),
   }),
   definePattern({
     key: 'bullishMarubozu',

@@ -13,7 +13,7 @@ function isStarReversal(
   direction: Direction,
   penetration: number,
 ): boolean {
-  const { close, body } = shapes;
+  const { close } = shapes;
   const firstIndex = index - 2;
   return (
     shapes.hasBodyGap(index - 1, direction === BULLISH ? BEARISH : BULLISH) &&
@@ -21,7 +21,8 @@ function isStarReversal(
     shapes.getDirection(firstIndex) !== direction &&
     shapes.hasLongBody(index) &&
     shapes.getDirection(index) === direction &&
-    direction * close[index] > direction * close[firstIndex] + penetration * body[firstIndex]
+    direction * close[index] >
+      direction * close[firstIndex] + penetration * shapes.getBody(firstIndex)
   );
 }
 
@@ -63,13 +64,13 @@ function isSoldier(shapes: CandleShapes, index: number): boolean {
 
 /** A soldier that opens in or near the previous body, closes higher, and is not much shorter. */
 function isFollowingSoldier(shapes: CandleShapes, index: number): boolean {
-  const { open, close, body } = shapes;
+  const { open, close } = shapes;
   return (
     isSoldier(shapes, index) &&
     close[index] > close[index - 1] &&
     open[index] > open[index - 1] &&
     open[index] <= close[index - 1] + shapes.getNearDistance(index - 1) &&
-    body[index] > body[index - 1] - shapes.getFarDistance(index - 1)
+    shapes.getBody(index) > shapes.getBody(index - 1) - shapes.getFarDistance(index - 1)
   );
 }
 

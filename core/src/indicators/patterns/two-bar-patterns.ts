@@ -18,7 +18,7 @@ function isBodyWithin(shapes: CandleShapes, innerIndex: number, outerIndex: numb
 function isEngulfing(shapes: CandleShapes, index: number, direction: Direction): boolean {
   return (
     isTurn(shapes, index, direction) &&
-    shapes.body[index] > shapes.body[index - 1] &&
+    shapes.getBody(index) > shapes.getBody(index - 1) &&
     isBodyWithin(shapes, index - 1, index)
   );
 }
@@ -38,12 +38,12 @@ function isPenetration(
   direction: Direction,
   fraction: number,
 ): boolean {
-  const { open, close, body } = shapes;
+  const { open, close } = shapes;
   return (
     isTurn(shapes, index, direction) &&
     shapes.hasLongBody(index - 1) &&
     direction * close[index] < direction * open[index - 1] &&
-    direction * close[index] > direction * close[index - 1] + fraction * body[index - 1]
+    direction * close[index] > direction * close[index - 1] + fraction * shapes.getBody(index - 1)
   );
 }
 
