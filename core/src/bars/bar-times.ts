@@ -48,11 +48,14 @@ export function computeBarCloseTimes(
   timeframe: OperandTimeframe,
   schedule: MarketSchedule,
 ): Float64Array {
+  const closeTimes = new Float64Array(time.length);
   if (!isIntraday(timeframe)) {
-    return time.map((barStart) => getBarCloseTime(barStart, timeframe, schedule));
+    for (let index = 0; index < time.length; index++) {
+      closeTimes[index] = getBarCloseTime(time[index], timeframe, schedule);
+    }
+    return closeTimes;
   }
   const barMs = MINUTES_PER_BAR[timeframe] * MINUTE_MS;
-  const closeTimes = new Float64Array(time.length);
   let index = 0;
   while (index < time.length) {
     const day = schedule.getDay(time[index]);

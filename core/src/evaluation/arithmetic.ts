@@ -1,6 +1,6 @@
 import { type BinaryOperator, type UnaryOperator } from '../conditions';
 
-import { getIndexMask, type Series } from './series';
+import { getIndexMask, isConstant, type Series } from './series';
 
 type BinaryKernel = (
   result: Series,
@@ -50,7 +50,7 @@ function toFiniteOrMissing(value: number): number {
 }
 
 export function applyBinaryOperator(operator: BinaryOperator, left: Series, right: Series): Series {
-  const result = new Float64Array(left.length === 1 ? right.length : left.length);
+  const result = new Float64Array(isConstant(left) ? right.length : left.length);
   BINARY_KERNELS[operator](result, left, getIndexMask(left), right, getIndexMask(right));
   return result;
 }

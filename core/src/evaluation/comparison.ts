@@ -1,6 +1,6 @@
 import { type Comparator } from '../conditions';
 
-import { getIndexMask, type Series } from './series';
+import { broadcastSeries, getIndexMask, isConstant, type Series } from './series';
 import { allocateSignals, combineSignals } from './signals';
 
 const EQUALITY_TOLERANCE = 1e-9;
@@ -37,13 +37,27 @@ export function compareSeries(
 
 // The loops store Number(boolean), not a ternary: a branch on prices is often mispredicted.
 
+/** The commonest comparison, so a constant on either side has a loop that reads only one array. */
 function markGreater(left: Series, right: Series, barCount: number): Uint8Array {
+  if (isConstant(right)) return markAboveLevel(broadcastSeries(left, barCount), right[0]);
+  if (isConstant(left)) return markBelowLevel(right, left[0]);
   const signals = allocateSignals(barCount);
-  const leftMask = getIndexMask(left);
-  const rightMask = getIndexMask(right);
-  for (let index = 0; index < barCount; index++) {
-    signals[index] = Number(left[index & leftMask] > right[index & rightMask]);
-  }
+  for (let index = 0; index < barCount; index++)
+    signals[index] = Number(left[index] > right[index]);
+  return signals;
+}
+
+function markAboveLevel(series: Series, level: number): Uint8Array {
+  const signals = allocateSignals(series.length);
+  for (let index = 0; index < series.length; index++)
+    signals[index] = Number(series[index] > level);
+  return signals;
+}
+
+function markBelowLevel(series: Series, level: number): Uint8Array {
+  const signals = allocateSignals(series.length);
+  for (let index = 0; index < series.length; index++)
+    signals[index] = Number(series[index] < level);
   return signals;
 }
 

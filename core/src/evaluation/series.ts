@@ -4,9 +4,13 @@
  */
 export type Series = Float64Array;
 
+export function isConstant(series: Series): boolean {
+  return series.length === 1;
+}
+
 /** The value on bar `index` is `series[index & mask]`. The mask maps a constant's indexes to 0. */
 export function getIndexMask(series: Series): number {
-  return series.length === 1 ? 0 : ~0;
+  return isConstant(series) ? 0 : ~0;
 }
 
 /** Returns `series` with one element for each bar, also if it is a constant. */

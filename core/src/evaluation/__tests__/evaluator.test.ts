@@ -27,6 +27,7 @@ describe('comparators', () => {
     ['close <= 100', [0, 1]],
     ['close = 100', [1]],
     ['100 < close', [2]],
+    ['100 > close', [0]],
   ])('%s holds on bars %j of 99, 100, 101', (text, expected) => {
     expect(listSignalIndexes(evaluateDays([99, 100, 101]), text)).toEqual(expected);
   });
