@@ -1,4 +1,5 @@
 export * from './analysis/impossible-conditions';
+export { formatCalendarConstant, WEEKDAY_NAMES } from './calendar-constants';
 export * from './condition-tree';
 export * from './describe';
 export type { SuggestionOptions } from './editor/completions';
@@ -6,7 +7,14 @@ export * from './editor/parameter-hint';
 export * from './editor/suggestions';
 export * from './editor/tree-edits';
 export { COMPARATOR_TEXT, formatCondition, formatConditionGroup, formatOperand } from './format';
-export { MAX_CONDITION_LENGTH, MAX_CONDITIONS, MAX_GROUP_DEPTH, MAX_OFFSET } from './limits';
+export { getRefOutput, hasUnit } from './indicator-ref';
+export {
+  LIMIT_MESSAGES,
+  MAX_CONDITION_LENGTH,
+  MAX_CONDITIONS,
+  MAX_GROUP_DEPTH,
+  MAX_OFFSET,
+} from './limits';
 export { createIndicatorRef, normalizeCondition, normalizeConditionGroup } from './normalize';
 export * from './text/parse';
 export type { ParseOptions } from './text/parse-options';

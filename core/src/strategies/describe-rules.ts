@@ -47,15 +47,18 @@ function describeLossLimit(dailyLossLimit: number): string {
   return `Stop entering for the day after losing ${amount}.`;
 }
 
-/** Returns the rules as plain sentences: the entry, the exit, then the remaining settings. */
-export function describeStrategyRules(rules: StrategyRules): string[] {
+/** Returns a sentence for each rule other than the entry and the exit. */
+export function describeStrategySettings(rules: StrategyRules): string[] {
   return compact([
-    describeEntry(rules),
-    describeExit(rules),
     isIntraday(rules.timeframe) && describeWindow(rules),
     describeExposure(rules),
     rules.dynamicContracts && 'Trade the nearest contract of each future.',
     rules.maxEntriesPerDay !== undefined && describeEntryCap(rules.maxEntriesPerDay),
     rules.dailyLossLimit !== undefined && describeLossLimit(rules.dailyLossLimit),
   ]);
+}
+
+/** Returns the rules as plain sentences: the entry, the exit, then the remaining settings. */
+export function describeStrategyRules(rules: StrategyRules): string[] {
+  return [describeEntry(rules), describeExit(rules), ...describeStrategySettings(rules)];
 }

@@ -1,0 +1,3 @@
+export { ConditionSummary } from './components/ConditionSummary';
+export { ConditionValues } from './components/ConditionValues';
+export { RulesSummary } from './components/RulesSummary';
