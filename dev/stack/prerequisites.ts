@@ -3,7 +3,7 @@ import { createServer } from 'node:net';
 
 import which from 'which';
 
-import { DEV_PORTS, type DevService } from '../dev-environment';
+import { DEV_PORTS, LOOPBACK_HOST } from '../dev-environment';
 
 /** A problem with the machine that the developer must fix. It is printed as one line. */
 export class SetupError extends Error {}
@@ -17,11 +17,6 @@ function requireProgram(displayName: string, commands: string[]): string {
   return programPath;
 }
 
-export function requireEmulatorPrograms(): void {
-  requireProgram('Java', ['java']);
-  requireProgram('The Firebase CLI', ['firebase']);
-}
-
 export function requireChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
   return requireProgram(
@@ -30,16 +25,18 @@ export function requireChromium(): string {
   );
 }
 
-export async function requireFreePorts(services: DevService[], host: string): Promise<void> {
-  for (const service of services) {
-    const server = createServer().listen(DEV_PORTS[service], host);
-    try {
-      await once(server, 'listening');
-    } catch {
-      throw new SetupError(
-        `Port ${DEV_PORTS[service]} (${service}) is in use. Stop the process that holds it.`,
-      );
-    }
-    await once(server.close(), 'close');
+async function requireFreePort(service: string, port: number): Promise<void> {
+  const server = createServer().listen(port, LOOPBACK_HOST);
+  try {
+    await once(server, 'listening');
+  } catch {
+    throw new SetupError(`Port ${port} (${service}) is in use. Stop the process that holds it.`);
   }
+  await once(server.close(), 'close');
+}
+
+export async function checkStackPrerequisites(): Promise<void> {
+  requireProgram('Java', ['java']);
+  requireProgram('The Firebase CLI', ['firebase']);
+  for (const [service, port] of Object.entries(DEV_PORTS)) await requireFreePort(service, port);
 }

@@ -75,9 +75,10 @@ module.exports = defineConfig([
       'import/no-named-as-default-member': 'off',
     },
   },
-  { files: ['**/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  { files: ['**/*.cjs'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,cts,tsx}'],
+    extends: [typescriptEslint.configs.base],
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.strict.map((config) => config.rules)),
       '@typescript-eslint/no-unused-vars': [
@@ -100,7 +101,14 @@ module.exports = defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'off',
       '@typescript-eslint/no-non-null-assertion': 'off',
+      // Playwright requires a destructuring pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
+  },
+  {
+    // These run in Node, where Expo inlines no variables.
+    files: ['dev/stack/**', 'functions/**'],
+    rules: { 'expo/no-dynamic-env-var': 'off', 'expo/no-env-var-destructuring': 'off' },
   },
   restrictImports(
     ['core/src/**'],

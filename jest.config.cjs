@@ -32,7 +32,7 @@ function createNodeProject(displayName, roots) {
     testMatch: ['**/*.test.ts'],
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: createIgnorePatterns(ESM_ONLY_PACKAGES),
-    resolver: '<rootDir>/tests/support/jest-resolver.js',
+    resolver: '<rootDir>/tests/support/jest-resolver.cjs',
   };
 }
 
@@ -48,10 +48,10 @@ function createAppProject(platform) {
       ...UNCOMPILED_APP_PACKAGES,
     ]),
     moduleNameMapper: {
-      '\\.css$': '<rootDir>/tests/support/empty-module.js',
+      '\\.css$': '<rootDir>/tests/support/empty-module.cjs',
       '^@/(.*)$': '<rootDir>/$1',
     },
-    resolver: '<rootDir>/tests/support/jest-resolver.js',
+    resolver: '<rootDir>/tests/support/jest-resolver.cjs',
     setupFilesAfterEnv: ['<rootDir>/tests/support/set-up-app-tests.ts'],
   };
 }

@@ -1,0 +1,35 @@
+import { buildInstrumentId } from '@candlewright/core/market';
+import type { Basket } from '@candlewright/core/market-data';
+import { COLLECTIONS } from '@candlewright/core/storage';
+import type { ServerContext } from '@candlewright/functions/platform';
+import { groupBy, kebabCase } from 'es-toolkit';
+
+import { STARTING_CALENDARS } from '../../firebase/calendar';
+import { SIMULATED_INDEX_BASKETS, SIMULATED_STOCKS } from '../simulated-broker/market/stock-list';
+
+function buildBasket(kind: Basket['kind'], name: string, symbols: string[]): Basket {
+  const instruments = symbols.map((symbol) => buildInstrumentId({ exchange: 'NSE', symbol }));
+  return { id: kebabCase(name), kind, name, instruments };
+}
+
+/** Writes what an operator publishes, with the simulated market's sectors and indices. */
+export async function seedOperatorData({ db }: Pick<ServerContext, 'db'>): Promise<void> {
+  const stocksBySector = groupBy(SIMULATED_STOCKS, ({ sector }) => sector);
+  const baskets = [
+    ...Object.entries(stocksBySector).map(([sector, stocks]) =>
+      buildBasket(
+        'sector',
+        sector,
+        stocks.map(({ symbol }) => symbol),
+      ),
+    ),
+    ...SIMULATED_INDEX_BASKETS.map(({ name, symbols }) => buildBasket('index', name, symbols)),
+  ];
+  const batch = db.batch();
+  for (const basket of baskets)
+    batch.set(db.collection(COLLECTIONS.baskets).doc(basket.id), basket);
+  for (const [exchange, calendar] of Object.entries(STARTING_CALENDARS)) {
+    batch.set(db.collection(COLLECTIONS.calendars).doc(exchange), calendar);
+  }
+  await batch.commit();
+}

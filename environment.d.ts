@@ -1,0 +1,9 @@
+/// <reference types="expo/types" />
+/// <reference types="nativewind/types" />
+
+import type { Persistence, ReactNativeAsyncStorage } from 'firebase/auth';
+
+// The React Native build of firebase/auth exports this, but the published types omit it.
+declare module 'firebase/auth' {
+  export function getReactNativePersistence(storage: ReactNativeAsyncStorage): Persistence;
+}

@@ -1,0 +1,6 @@
+export { SessionNavigator } from './components/SessionNavigator';
+export { SignedInNavigator } from './components/SignedInNavigator';
+export { useUser } from './hooks/useUser';
+export { CreateAccountScreen } from './screens/CreateAccountScreen';
+export { ResetPasswordScreen } from './screens/ResetPasswordScreen';
+export { SignInScreen } from './screens/SignInScreen';

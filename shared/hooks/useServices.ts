@@ -1,0 +1,11 @@
+import { type Context, createContext, useContext } from 'react';
+
+import type { AppServices } from '../services/app-services';
+
+export const ServicesContext: Context<AppServices | null> = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = useContext(ServicesContext);
+  if (!services) throw new Error('useServices requires a ServicesContext provider');
+  return services;
+}
