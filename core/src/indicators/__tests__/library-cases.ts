@@ -1,6 +1,6 @@
 import * as library from 'trading-signals';
 
-export type LibraryBar = Record<'open' | 'high' | 'low' | 'close' | 'volume', number>;
+type LibraryBar = Record<'open' | 'high' | 'low' | 'close' | 'volume', number>;
 
 /** A bare number stands for the field `value`. */
 type LibraryValue = number | Record<string, number> | null;
