@@ -1,0 +1,3 @@
+export * from './exits';
+export * from './paper-position';
+export * from './portfolio-calls';

@@ -1,0 +1,2 @@
+export { listSignalOrders } from './order-store';
+export { recordPaperFill, rescalePaperPositions } from './paper-fills';
