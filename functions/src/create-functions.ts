@@ -1,5 +1,7 @@
 import { createAccountFunctions } from './accounts';
+import { BACKTEST_JOB, createBacktestFunctions } from './backtests';
 import { createBrokerLinkFunctions } from './broker-links';
+import { createJobFunctions } from './jobs';
 import { createMarketDataFunctions } from './market-data';
 import type { ServerContext } from './platform';
 
@@ -9,5 +11,7 @@ export function createFunctions(context: ServerContext): Record<string, unknown>
     ...createAccountFunctions(context),
     ...createBrokerLinkFunctions(context),
     ...createMarketDataFunctions(context),
+    ...createBacktestFunctions(context),
+    ...createJobFunctions(context, [BACKTEST_JOB]),
   };
 }

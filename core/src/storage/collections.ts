@@ -9,6 +9,7 @@ export const COLLECTIONS = {
   users: 'users',
   usage: 'usage',
   backtests: 'backtests',
+  latestBacktests: 'latestBacktests',
   luckChecks: 'luckChecks',
   deployments: 'deployments',
   signals: 'signals',

@@ -1,0 +1,113 @@
+import { getMarketSchedule } from '@candlewright/core/calendar';
+import { CallError } from '@candlewright/core/calls';
+import { listConditions, listIndicatorRefs } from '@candlewright/core/conditions';
+import { formatInstrumentId } from '@candlewright/core/format';
+import type { JobProgress } from '@candlewright/core/jobs';
+import { type InstrumentId, MINUTE_MS, parseInstrumentId } from '@candlewright/core/market';
+import type { SimulationMarket } from '@candlewright/core/simulation';
+import type { StrategyRules } from '@candlewright/core/strategies';
+import { compact, countBy, groupBy } from 'es-toolkit';
+import pMap from 'p-map';
+
+import { type CandleRequest, type CandleResult, type Feed, loadCalendars } from '../market-data';
+import type { ServerContext } from '../platform';
+
+import { buildInstrumentHistory } from './instrument-history';
+import { planCandleRequests, type SimulationSpan } from './plan-candle-requests';
+
+interface MarketLoadOptions {
+  signal?: AbortSignal;
+  /** Counts instruments, including those that only conditions name. */
+  reportProgress?: (progress: JobProgress) => void;
+}
+
+export interface LoadedMarket {
+  /** `asOf` is `endTime`, or up to a minute earlier if today's bars came from the cache. */
+  market: SimulationMarket;
+  /** Why each instrument that `market` has no contract for could not be loaded. */
+  failures: ReadonlyMap<InstrumentId, CallError>;
+}
+
+function createProgressListener(
+  requests: readonly CandleRequest[],
+  reportProgress: (progress: JobProgress) => void,
+): (result: CandleResult) => void {
+  const pendingCounts = countBy(requests, ({ instrumentId }) => instrumentId);
+  const totalCount = Object.keys(pendingCounts).length;
+  let completedCount = 0;
+  return ({ request }) => {
+    pendingCounts[request.instrumentId] -= 1;
+    if (pendingCounts[request.instrumentId] > 0) return;
+    completedCount += 1;
+    reportProgress({ completedCount, totalCount });
+  };
+}
+
+/** Without a named instrument's candles, its conditions would be false for every instrument. */
+function requireNamedInstruments(
+  { entry, exit }: StrategyRules,
+  failures: LoadedMarket['failures'],
+): void {
+  const refs = compact([entry, exit])
+    .flatMap(listConditions)
+    .flatMap(({ left, right }) => [left, right].flatMap(listIndicatorRefs));
+  for (const [instrumentId, { code, message }] of failures) {
+    if (refs.some((ref) => ref.instrument === instrumentId)) {
+      throw new CallError(
+        code,
+        `A condition needs prices of ${formatInstrumentId(instrumentId)}. ${message}`,
+      );
+    }
+  }
+}
+
+/**
+ * Loads all that simulating `span` reads: warm-up, longer time frames, named instruments, minutes
+ * and expiries. Throws a `CallError` if an instrument that a condition names cannot be loaded.
+ */
+export async function loadSimulationMarket(
+  { db, clock }: ServerContext,
+  feed: Feed,
+  span: SimulationSpan,
+  { signal, reportProgress }: MarketLoadOptions = {},
+): Promise<LoadedMarket> {
+  const calendars = await loadCalendars(db);
+  const requests = planCandleRequests(span, (id) =>
+    getMarketSchedule(calendars, parseInstrumentId(id)),
+  );
+  const results = await feed.loadCandleBatch(requests, {
+    priority: 'background',
+    // Measured from `endTime`, so that a resumed or repeated load fetches nothing again.
+    maxAgeMs: clock.now() - span.endTime + MINUTE_MS,
+    signal,
+    onProgress: reportProgress && createProgressListener(requests, reportProgress),
+  });
+  signal?.throwIfAborted();
+
+  const failures = new Map(
+    results
+      .filter((result) => result.status === 'failed')
+      .map(({ request, error }) => [request.instrumentId, error]),
+  );
+  requireNamedInstruments(span.rules, failures);
+
+  const loadedResults = results
+    .filter((result) => result.status === 'loaded')
+    .filter(({ request }) => !failures.has(request.instrumentId));
+  const histories = new Map(
+    await pMap(
+      Object.entries(groupBy(loadedResults, ({ request }) => request.instrumentId)),
+      async ([id, series]) =>
+        [id, await buildInstrumentHistory(db, series, span.rules.timeframe)] as const,
+    ),
+  );
+  const market: SimulationMarket = {
+    asOf: Math.min(span.endTime, ...loadedResults.map(({ asOf }) => asOf)),
+    getSchedule: (id) =>
+      getMarketSchedule(calendars, histories.get(id)?.contract ?? parseInstrumentId(id)),
+    getCandles: (id, timeframe) => histories.get(id)?.candlesByTimeframe.get(timeframe),
+    getContract: (id) => histories.get(id)?.contract,
+    getExpiryRecord: (id) => histories.get(id)?.expiryRecord,
+  };
+  return { market, failures };
+}

@@ -1,0 +1,65 @@
+import type { Job } from '@candlewright/core/jobs';
+import type { DocumentReference } from 'firebase-admin/firestore';
+import * as logger from 'firebase-functions/logger';
+
+import type { ServerContext } from '../platform';
+
+import type { JobRun, JobUpdate } from './job-definition';
+import { updatePendingJob } from './job-transitions';
+
+/** Firestore sustains about one write a second to a document. */
+const PROGRESS_INTERVAL_MS = 1000;
+/** Also the longest that a waiting worker takes to notice a cancellation. */
+const HEARTBEAT_INTERVAL_MS = 5000;
+
+interface ActiveJobRun extends JobRun {
+  /** Stops the heartbeat and aborts any work in flight. */
+  stop: () => void;
+}
+
+/** Starts storing the progress and heartbeat of `job`, which the caller has claimed. */
+export function startJobRun(
+  context: ServerContext,
+  reference: DocumentReference,
+  job: Job,
+  timeoutSignal: AbortSignal,
+): ActiveJobRun {
+  const controller = new AbortController();
+  let progress = job.progress;
+  let storedProgress = progress;
+
+  async function commit(update: JobUpdate): Promise<void> {
+    const updatedJob = await updatePendingJob(context, reference, ({ attempt }) =>
+      attempt === job.attempt ? update : null,
+    );
+    if (updatedJob) return;
+    controller.abort();
+    throw new Error(`Attempt ${job.attempt} no longer owns ${reference.path}`);
+  }
+
+  function storeProgress(): void {
+    storedProgress = progress;
+    commit({ fields: { progress } }).catch((error: unknown) => {
+      if (!controller.signal.aborted) logger.warn(`Heartbeat of ${reference.path} failed`, error);
+    });
+  }
+
+  const heartbeatTimer = setInterval(storeProgress, HEARTBEAT_INTERVAL_MS);
+  const progressTimer = setInterval(() => {
+    if (progress !== storedProgress) storeProgress();
+  }, PROGRESS_INTERVAL_MS);
+
+  return {
+    reference,
+    signal: AbortSignal.any([controller.signal, timeoutSignal]),
+    commit,
+    reportProgress(latestProgress) {
+      progress = latestProgress;
+    },
+    stop() {
+      clearInterval(heartbeatTimer);
+      clearInterval(progressTimer);
+      controller.abort();
+    },
+  };
+}
