@@ -1,0 +1,1 @@
+export { useStrategyDeployments } from './hooks/useDeployments';
