@@ -1,0 +1,105 @@
+import { type ReactNode, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  BottomSheet,
+  ChipScroller,
+  RemoteView,
+  SearchField,
+  ToggleChip,
+} from '@/shared/components';
+import {
+  type InstrumentIndex,
+  isSelectable,
+  searchInstruments,
+} from '@candlewright/core/instrument-search';
+import {
+  type Instrument,
+  type InstrumentType,
+  instrumentTypeSchema,
+} from '@candlewright/core/market';
+
+import { useInstrumentIndex } from '../hooks/useInstruments';
+
+import { InstrumentList } from './InstrumentList';
+
+interface InstrumentSearchProps {
+  /** Disables indices and contracts of unknown size. */
+  isForTrading?: boolean;
+  onSelect: (instrument: Instrument) => void;
+}
+
+function InstrumentSearch({
+  index,
+  isForTrading = false,
+  onSelect,
+}: InstrumentSearchProps & { index: InstrumentIndex }): ReactNode {
+  const { t } = useTranslation('instruments');
+  const [query, setQuery] = useState('');
+  const [selectedType, setSelectedType] = useState<InstrumentType | null>(null);
+  const matches = useMemo(
+    () =>
+      searchInstruments(index, query).filter(({ type }) => !selectedType || type === selectedType),
+    [index, query, selectedType],
+  );
+  const isDisabled = (instrument: Instrument): boolean => isForTrading && !isSelectable(instrument);
+
+  function selectBestMatch(): void {
+    const bestMatch = matches.at(0);
+    if (query.trim() && bestMatch && !isDisabled(bestMatch)) onSelect(bestMatch);
+  }
+
+  return (
+    <>
+      <SearchField
+        autoFocus
+        label={t('search.label')}
+        value={query}
+        onChangeText={setQuery}
+        onSubmitEditing={selectBestMatch}
+      />
+      <ChipScroller>
+        {instrumentTypeSchema.options.map((type) => (
+          <ToggleChip
+            key={type}
+            label={t(`types.${type}`)}
+            isSelected={type === selectedType}
+            onPress={() => setSelectedType(type === selectedType ? null : type)}
+          />
+        ))}
+      </ChipScroller>
+      <InstrumentList instruments={matches} isDisabled={isDisabled} onPress={onSelect} />
+    </>
+  );
+}
+
+interface InstrumentSearchSheetProps extends InstrumentSearchProps {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+/** Finds one instrument, and closes when it is chosen. */
+export function InstrumentSearchSheet({
+  isOpen,
+  isForTrading,
+  onSelect,
+  onClose,
+}: InstrumentSearchSheetProps): ReactNode {
+  const { t } = useTranslation('instruments');
+  const indexSource = useInstrumentIndex();
+
+  function selectInstrument(instrument: Instrument): void {
+    onSelect(instrument);
+    onClose();
+  }
+
+  return (
+    <BottomSheet isOpen={isOpen} title={t('search.title')} isScrollable={false} onClose={onClose}>
+      <RemoteView source={indexSource}>
+        {(index) => (
+          <InstrumentSearch index={index} isForTrading={isForTrading} onSelect={selectInstrument} />
+        )}
+      </RemoteView>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,8 @@
+export { DayChange } from './components/DayChange';
+export { FeedLabel } from './components/FeedLabel';
+export { InstrumentPickerSheet } from './components/InstrumentPickerSheet';
+export { InstrumentSearchSheet } from './components/InstrumentSearchSheet';
+export { useBaskets } from './hooks/useBaskets';
+export { useCalendars } from './hooks/useCalendars';
+export { useInstrument, useInstruments } from './hooks/useInstruments';
+export { useQuotes } from './hooks/useQuotes';
