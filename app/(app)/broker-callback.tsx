@@ -1,0 +1,1 @@
+export { BrokerCallbackScreen as default } from '@/features/broker';

@@ -1,0 +1,1 @@
+export { LinkBrokerScreen as default } from '@/features/broker';
