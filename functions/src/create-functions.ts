@@ -3,7 +3,9 @@ import { BACKTEST_JOB, createBacktestFunctions } from './backtests';
 import { createBrokerLinkFunctions } from './broker-links';
 import { createJobFunctions } from './jobs';
 import { createMarketDataFunctions } from './market-data';
+import { createOrderFunctions } from './orders';
 import type { ServerContext } from './platform';
+import { createPortfolioFunctions } from './portfolio';
 
 /** Returns every Cloud Function by its deployed name. Both entry points export this. */
 export function createFunctions(context: ServerContext): Record<string, unknown> {
@@ -11,6 +13,8 @@ export function createFunctions(context: ServerContext): Record<string, unknown>
     ...createAccountFunctions(context),
     ...createBrokerLinkFunctions(context),
     ...createMarketDataFunctions(context),
+    ...createOrderFunctions(context),
+    ...createPortfolioFunctions(context),
     ...createBacktestFunctions(context),
     ...createJobFunctions(context, [BACKTEST_JOB]),
   };

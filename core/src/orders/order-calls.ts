@@ -8,7 +8,7 @@ import { ticketSchema } from './ticket';
 
 const placementResultSchema = z.object({
   order: orderSchema,
-  /** True if the key already had `order`. Nothing was sent, and its terms can differ. */
+  /** True if `order` was looked up by the ticket's key, so that its terms can be earlier ones. */
   isRepeat: z.boolean(),
 });
 export type PlacementResult = z.infer<typeof placementResultSchema>;

@@ -73,7 +73,7 @@ export function applyPlacementReply(order: Order, reply: PlacementReply, now: nu
 /** Reads of the order book overlap, so an older one can be applied after a newer one. */
 function isStaleSnapshot(order: Order, snapshot: BrokerOrder, readAt: number): boolean {
   if (snapshot.filledQuantity < order.filledQty) return true;
-  if (order.placement === 'confirmed' && isFinalOrderStatus(order.status)) {
+  if (order.brokerOrderId !== null && isFinalOrderStatus(order.status)) {
     return snapshot.status !== order.status;
   }
   if (isFinalOrderStatus(snapshot.status) || snapshot.filledQuantity > order.filledQty) {

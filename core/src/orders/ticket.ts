@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { findFuturesContract } from '../brokers';
 import { formatCount, formatPrice } from '../format';
 import {
+  type Exchange,
   type Instrument,
   instrumentIdSchema,
   type Product,
@@ -62,6 +63,16 @@ export function findProductIssue(instrument: Instrument, product: Product): stri
   return instrument.type === 'equity'
     ? 'A stock is held overnight as delivery.'
     : 'A future is held overnight as carry-forward.';
+}
+
+/** `enabledExchanges` are those on which the user's broker account may trade. */
+export function findExchangeIssue(
+  { exchange }: Instrument,
+  enabledExchanges: readonly Exchange[],
+): string | null {
+  return enabledExchanges.includes(exchange)
+    ? null
+    : `Your broker account isn’t enabled for ${exchange}. Enable it with your broker, then link again.`;
 }
 
 export function findLotIssue({ type, symbol }: Instrument, quantity: number): string | null {

@@ -1,10 +1,12 @@
-import { findFuturesContract, getTradingRestriction } from '@candlewright/core/brokers';
+import { getTradingRestriction } from '@candlewright/core/brokers';
 import type { BrokerId } from '@candlewright/core/market';
+import { findLotIssue, findProductIssue, ticketSchema } from '@candlewright/core/orders';
 
 import type { OrderModification, OrderRequest } from './broker';
 import { BrokerError } from './broker-error';
 
 const TAG_PATTERN = /^[A-Za-z0-9]{1,20}$/;
+const amountsSchema = ticketSchema.pick({ qty: true, price: true });
 
 /** The finest tick is ₹0.0025. Rounding to it removes float error, which brokers reject. */
 export const PRICE_DECIMALS = 4;
@@ -14,7 +16,8 @@ export function assertOrderAllowed(brokerId: BrokerId, request: OrderRequest): v
   const reason =
     getTradingRestriction(brokerId, request.instrument) ??
     validateAmounts(request) ??
-    validateContractTerms(request);
+    findProductIssue(request.instrument, request.product) ??
+    findLotIssue(request.instrument, request.quantity);
   if (reason) throw new BrokerError('refused', reason);
 
   // An order whose tag the broker altered could not be found after a timeout.
@@ -43,23 +46,6 @@ function validateAmounts({
   quantity,
   limitPrice,
 }: OrderRequest | OrderModification): string | null {
-  if (!Number.isSafeInteger(quantity) || quantity < 1) {
-    return 'The quantity must be a whole number, 1 or more.';
-  }
-  if (limitPrice !== null && !(Number.isFinite(limitPrice) && limitPrice > 0)) {
-    return 'The limit price must be above zero.';
-  }
-  return null;
-}
-
-function validateContractTerms({ instrument, product, quantity }: OrderRequest): string | null {
-  if (instrument.type === 'equity') {
-    return product === 'carryForward' ? 'A stock is held overnight as delivery.' : null;
-  }
-  if (product === 'delivery') return 'A future is held overnight as carry-forward.';
-
-  const maxLots = findFuturesContract(instrument.symbol)?.maxLotsPerOrder ?? Infinity;
-  return quantity > maxLots
-    ? `The exchange takes at most ${maxLots} lots of ${instrument.symbol} in one order.`
-    : null;
+  const { error } = amountsSchema.safeParse({ qty: quantity, price: limitPrice });
+  return error?.issues[0].message ?? null;
 }

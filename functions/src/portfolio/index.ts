@@ -1,0 +1,1 @@
+export { createPortfolioFunctions } from './portfolio-functions';
