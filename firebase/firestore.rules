@@ -90,7 +90,8 @@ service cloud.firestore {
     // Server-written records. Each document, in subcollections too, carries its user's id.
     match /{collection}/{documentId}/{subcollectionPath=**} {
       allow read: if collection in [
-        'backtests', 'luckChecks', 'deployments', 'signals', 'orders', 'positions', 'scans', 'liveScans'
+        'backtests', 'latestBacktests', 'luckChecks', 'deployments', 'signals', 'orders',
+        'positions', 'scans', 'liveScans'
       ] && canReadRecord();
     }
 

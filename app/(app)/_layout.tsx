@@ -1,9 +1,14 @@
 import type { ReactNode } from 'react';
 
+import { AccountListeners } from '@/features/account';
 import { SignedInNavigator } from '@/features/auth';
 
 export { CrashScreen as ErrorBoundary } from '@/shared/components/layout/CrashScreen';
 
 export default function SignedInLayout(): ReactNode {
-  return <SignedInNavigator />;
+  return (
+    <SignedInNavigator>
+      <AccountListeners />
+    </SignedInNavigator>
+  );
 }

@@ -4,6 +4,7 @@ export * from './controls/ChoiceBar';
 export * from './controls/DateTimeField';
 export * from './controls/FieldFrame';
 export * from './controls/FormTextField';
+export * from './controls/haptics';
 export * from './controls/IconAction';
 export * from './controls/SearchField';
 export * from './controls/SwitchRow';

@@ -1,4 +1,4 @@
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { type keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import type { z } from 'zod';
 
@@ -13,6 +13,7 @@ import { useUserId } from './useUserId';
 interface CallQueryOptions {
   enabled?: boolean;
   staleTime?: number;
+  placeholderData?: typeof keepPreviousData;
   /** Repeats the call, only while the screen is visible and the app is in the foreground. */
   pollIntervalMs?: number;
   /** Keeps the last response on the device for offline use. */

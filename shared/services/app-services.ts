@@ -17,7 +17,6 @@ export interface PushGateway {
 
 export interface Offering {
   id: string;
-  title: string;
   /** Localised by the store, with its period: `₹499 a month`. */
   priceLabel: string;
 }

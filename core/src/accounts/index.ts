@@ -1,2 +1,3 @@
 export * from './account-calls';
+export * from './referral-code';
 export * from './user';

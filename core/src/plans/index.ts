@@ -1,2 +1,3 @@
+export * from './extend-access';
 export * from './plan-limits';
 export * from './usage';

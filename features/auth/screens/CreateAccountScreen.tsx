@@ -11,6 +11,7 @@ import { PLAN_LIMITS, TRIAL_DAYS } from '@candlewright/core/plans';
 
 import { EmailField, PasswordField } from '../components/CredentialFields';
 import { GoogleButton } from '../components/GoogleButton';
+import { ReferralCodeField } from '../components/ReferralCodeField';
 import { describeAuthError } from '../services/auth-errors';
 import { type Credentials, MIN_PASSWORD_LENGTH, registerFormSchema } from '../services/auth-forms';
 
@@ -55,6 +56,7 @@ export function CreateAccountScreen(): ReactNode {
         hint={t('register.passwordHint', { count: MIN_PASSWORD_LENGTH })}
         onSubmitEditing={() => submitForm()}
       />
+      <ReferralCodeField />
       {register.error && <Notice kind="error" message={describeAuthError(register.error)} />}
       <GoogleButton />
     </ScreenFrame>

@@ -13,6 +13,8 @@ const MESSAGE_KEY_BY_CODE: Partial<Record<string, keyof typeof authStrings.error
   'auth/weak-password': 'weakPassword',
   'auth/password-does-not-meet-requirements': 'weakPassword',
   'auth/too-many-requests': 'tooManyAttempts',
+  'auth/missing-password': 'passwordRequired',
+  'auth/user-mismatch': 'otherAccount',
   'auth/user-disabled': 'disabled',
   'auth/network-request-failed': 'network',
 };

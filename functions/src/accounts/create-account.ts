@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
-import type { User } from '@candlewright/core/accounts';
+import { REFERRAL_CODE_LENGTH, type User } from '@candlewright/core/accounts';
+import { CallError } from '@candlewright/core/calls';
 import { DAY_MS } from '@candlewright/core/market';
 import { TRIAL_DAYS } from '@candlewright/core/plans';
 import { COLLECTIONS } from '@candlewright/core/storage';
@@ -9,7 +10,6 @@ import { type Caller, type ServerContext, updateAtomically } from '../platform';
 
 // Excludes 0, 1, I, L and O, which are confused when a code is retyped.
 const REFERRAL_CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const REFERRAL_CODE_LENGTH = 8;
 
 function generateReferralCode(): string {
   return Array.from(
@@ -19,9 +19,13 @@ function generateReferralCode(): string {
 }
 
 export async function createAccount(
-  { db, clock }: ServerContext,
+  { db, auth, clock }: ServerContext,
   { userId, email }: Pick<Caller, 'userId' | 'email'>,
 ): Promise<void> {
+  // A device that is still signed in to a deleted account must not re-create it.
+  const { users: logins } = await auth.getUsers([{ uid: userId }]);
+  if (logins.length === 0) throw new CallError('unauthenticated', 'This account has been deleted.');
+
   await updateAtomically(db.collection(COLLECTIONS.users).doc(userId), (current, batch) => {
     if (current) return { result: undefined };
     const createdAt = clock.now();

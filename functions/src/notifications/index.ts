@@ -1,1 +1,2 @@
 export * from './notify-user';
+export * from './push-tokens';

@@ -5,14 +5,14 @@ import * as logger from 'firebase-functions/logger';
 import { findUser } from '../plans';
 import type { ServerContext } from '../platform';
 
-/** Sends `payload` to each of the user's devices. A failed delivery is logged, not thrown. */
+/** Sends `payloads` to each of the user's devices. A failed delivery is logged, not thrown. */
 export async function notifyUser(
   context: ServerContext,
   userId: string,
-  payload: PushPayload,
+  ...payloads: PushPayload[]
 ): Promise<void> {
   const { db, push } = context;
-  if (!push) return;
+  if (!push || payloads.length === 0) return;
   const [user, tokens] = await Promise.all([
     findUser(context, userId),
     db.collection(COLLECTIONS.pushTokens).where('userId', '==', userId).get(),
@@ -20,7 +20,9 @@ export async function notifyUser(
   if (!user?.pushEnabled) return;
 
   const deliveries = await Promise.allSettled(
-    tokens.docs.map((snapshot) => push.send(String(snapshot.get('token')), payload)),
+    tokens.docs.flatMap((snapshot) =>
+      payloads.map((payload) => push.send(String(snapshot.get('token')), payload)),
+    ),
   );
   const failureCount = deliveries.filter(({ status }) => status === 'rejected').length;
   if (failureCount > 0) logger.warn('Push delivery failed', { userId, failureCount });

@@ -10,6 +10,13 @@ export async function findUser({ db }: ServerContext, userId: string): Promise<U
   return userSchema.optional().parse(snapshot.data());
 }
 
+/** An ID token outlives its account by up to an hour, so a signed-in caller may have no user. */
+export async function requireUser(context: ServerContext, userId: string): Promise<User> {
+  const user = await findUser(context, userId);
+  if (!user) throw new CallError('unauthenticated', 'This account has been deleted.');
+  return user;
+}
+
 /** A user without a document, as after account deletion, counts as expired. */
 export async function readPlan(context: ServerContext, userId: string): Promise<Plan> {
   const user = await findUser(context, userId);

@@ -1,5 +1,6 @@
 export * from './create-callable';
 export * from './function-options';
+export * from './hash-document-id';
 export * from './open-database';
 export * from './read-owned-document';
 export * from './server-context';

@@ -23,6 +23,8 @@ interface BottomSheetProps extends PropsWithChildren {
   isOpen: boolean;
   title: string;
   onClose: () => void;
+  /** Focus an input here: on Android, `autoFocus` in a modal does not raise the keyboard. */
+  onOpened?: () => void;
   footer?: ReactNode;
   /** Set to false for a full-height sheet whose content is a list that scrolls by itself. */
   isScrollable?: boolean;
@@ -33,6 +35,7 @@ export function BottomSheet({
   isOpen,
   title,
   onClose,
+  onOpened,
   footer,
   isScrollable = true,
   children,
@@ -46,6 +49,7 @@ export function BottomSheet({
     <Modal
       isVisible={isOpen && isScreenFocused}
       aria-label={title}
+      onModalShow={() => onOpened?.()}
       onBackButtonPress={onClose}
       customBackdrop={
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />

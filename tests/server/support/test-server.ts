@@ -2,6 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { deleteApp } from 'firebase-admin/app';
 import type { CallableRequest } from 'firebase-functions/https';
+import type { ScheduleFunction } from 'firebase-functions/scheduler';
 
 import {
   type CallContract,
@@ -77,6 +78,12 @@ export async function startTestServer({
     return contract.response.parse(response) as CallResponse<Contract>;
   }
 
+  async function runSchedule(functionName: string) {
+    await (functions[functionName] as ScheduleFunction).run({
+      scheduleTime: new Date(time).toISOString(),
+    });
+  }
+
   async function createTrialUser() {
     const userId = `user${randomBytes(10).toString('hex')}`;
     const email = `${userId}@example.com`;
@@ -99,6 +106,7 @@ export async function startTestServer({
     sentPushes,
     functions,
     callAs,
+    runSchedule,
     createTrialUser,
     close,
   };
