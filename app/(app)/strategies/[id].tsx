@@ -1,0 +1,1 @@
+export { StrategyDetailScreen as default } from '@/features/strategies';

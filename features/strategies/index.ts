@@ -1,0 +1,2 @@
+export { StrategiesScreen } from './screens/StrategiesScreen';
+export { StrategyDetailScreen } from './screens/StrategyDetailScreen';
