@@ -35,5 +35,6 @@ export const COLLECTIONS = {
   purchases: 'purchases',
   referralCodes: 'referralCodes',
   accountDeletions: 'accountDeletions',
+  publications: 'publications',
   evaluationJobs: 'evaluationJobs',
 } as const;
