@@ -8,3 +8,4 @@ export {
 export * from './backtest-setup';
 export * from './result-parts';
 export * from './trade-pages';
+export * from './format-trades-csv';
