@@ -6,6 +6,7 @@ import { createMarketDataFunctions } from './market-data';
 import { createOrderFunctions } from './orders';
 import type { ServerContext } from './platform';
 import { createPortfolioFunctions } from './portfolio';
+import { createTechnicalsFunctions } from './technicals';
 
 /** Returns every Cloud Function by its deployed name. Both entry points export this. */
 export function createFunctions(context: ServerContext): Record<string, unknown> {
@@ -13,6 +14,7 @@ export function createFunctions(context: ServerContext): Record<string, unknown>
     ...createAccountFunctions(context),
     ...createBrokerLinkFunctions(context),
     ...createMarketDataFunctions(context),
+    ...createTechnicalsFunctions(context),
     ...createOrderFunctions(context),
     ...createPortfolioFunctions(context),
     ...createBacktestFunctions(context),

@@ -3,8 +3,8 @@ import { sumBy } from 'es-toolkit';
 import { type Rating, type Verdict, type Vote } from './technical-summary';
 
 const VOTE_POINTS: Readonly<Record<Vote, number>> = { buy: 1, neutral: 0, sell: -1 };
-const STRONG_SCORE = 0.5;
-const NEUTRAL_SCORE = 0.1;
+export const STRONG_SCORE = 0.5;
+export const NEUTRAL_SCORE = 0.1;
 
 /** The score is the average of each group's mean vote. A group without votes is left out. */
 export function computeRating(voteGroups: readonly (readonly Vote[])[]): Rating {

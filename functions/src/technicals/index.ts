@@ -1,0 +1,1 @@
+export { createTechnicalsFunctions } from './technicals-functions';
