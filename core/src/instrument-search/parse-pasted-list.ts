@@ -28,6 +28,10 @@ function cleanCell(cell: string): string {
   return trim(cell.trim().replace(LIST_MARKER_PATTERN, ''), WRAPPING_CHARACTERS);
 }
 
+function splitIntoCells(text: string): string[] {
+  return text.split(SEPARATOR_PATTERN).map(cleanCell);
+}
+
 function isColumnHeader(cell: string): boolean {
   return COLUMN_HEADER_PATTERNS.some((pattern) => pattern.test(cell));
 }
@@ -50,26 +54,25 @@ function createInstrumentFinder({ instruments }: InstrumentIndex): FindInstrumen
 
 /** Returns the cells under a table's symbol header, or null if `text` is not such a table. */
 function readSymbolColumn(text: string, findInstrument: FindInstrument): string[] | null {
-  const { data } = Papa.parse<string[]>(text, { skipEmptyLines: 'greedy' });
-  const rows = data.map((row) => row.map(cleanCell));
-  const headerIndex = rows.findIndex((row) => row.length > 1 && row.some(isColumnHeader));
-  if (
-    headerIndex === -1 ||
-    rows
-      .slice(0, headerIndex + 1)
-      .flat()
-      .some(findInstrument)
-  )
-    return null;
+  const lines = text.split(/[\r\n]+/);
+  const headerIndex = lines
+    .map(splitIntoCells)
+    .findIndex((cells) => cells.length > 1 && cells.some(isColumnHeader));
+  const leadingCells = lines.slice(0, headerIndex + 1).flatMap(splitIntoCells);
+  if (headerIndex === -1 || leadingCells.some(findInstrument)) return null;
 
-  const [columnIndex] = COLUMN_HEADER_PATTERNS.map((pattern) =>
-    rows[headerIndex].findIndex((cell) => pattern.test(cell)),
-  ).filter((index) => index !== -1);
-  return rows.slice(headerIndex + 1).map((row) => row.at(columnIndex) ?? row.join(' '));
+  const { data } = Papa.parse<string[]>(lines.slice(headerIndex).join('\n'), {
+    skipEmptyLines: 'greedy',
+  });
+  const [header, ...rows] = data.map((row) => row.map(cleanCell));
+  const columnIndex = COLUMN_HEADER_PATTERNS.map((pattern) =>
+    header.findIndex((cell) => pattern.test(cell)),
+  ).find((index) => index !== -1);
+  return columnIndex === undefined ? null : rows.map((row) => row.at(columnIndex) ?? row.join(' '));
 }
 
 /** Spaces separate symbols in `INFY TCS`, but `Reliance Power` must not be read as RELIANCE. */
-function splitCell(cell: string, findInstrument: FindInstrument): string[] {
+function splitIntoEntries(cell: string, findInstrument: FindInstrument): string[] {
   if (findInstrument(cell)) return [cell];
   const words = cell.split(/\s+/).map(cleanCell);
   return words.filter(findInstrument).length >= 2 ? words : [cell];
@@ -78,10 +81,9 @@ function splitCell(cell: string, findInstrument: FindInstrument): string[] {
 /** Reads symbols or company names from a list or a table. Only exact matches are recognized. */
 export function parsePastedList(index: InstrumentIndex, text: string): PastedList {
   const findInstrument = createInstrumentFinder(index);
-  const cells =
-    readSymbolColumn(text, findInstrument) ?? text.split(SEPARATOR_PATTERN).map(cleanCell);
+  const cells = readSymbolColumn(text, findInstrument) ?? splitIntoCells(text);
   const entries = cells
-    .flatMap((cell) => splitCell(cell, findInstrument))
+    .flatMap((cell) => splitIntoEntries(cell, findInstrument))
     .filter((entry) => entry !== '' && !isColumnHeader(entry));
   return {
     instruments: uniq(entries.flatMap((entry) => findInstrument(entry) ?? [])),
