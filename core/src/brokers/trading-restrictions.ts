@@ -26,3 +26,8 @@ export function getTradingRestriction(
   }
   return brokerId && (RESTRICTIONS[brokerId][instrument.type] ?? null);
 }
+
+/** False where it is unconfirmed whether a futures quantity counts lots or units. */
+export function countsFuturesInLots(brokerId: BrokerId): boolean {
+  return brokerId !== 'upstox';
+}

@@ -1,7 +1,18 @@
 import { z } from 'zod';
 
-import { brokerOrderSchema, brokerProductSchema, orderStatusSchema } from '../brokers';
-import { brokerIdSchema, instrumentIdSchema, sideSchema } from '../market';
+import {
+  brokerOrderSchema,
+  brokerProductSchema,
+  orderStatusSchema,
+  type OrderType,
+} from '../brokers';
+import {
+  brokerIdSchema,
+  type InstrumentId,
+  instrumentIdSchema,
+  type Product,
+  sideSchema,
+} from '../market';
 
 /** Whether the order reached the broker, which `status` alone cannot express. */
 const placementSchema = z.enum([
@@ -101,7 +112,13 @@ export function canCancelOrder(order: Order): boolean {
   return order.isActive && order.brokerOrderId !== null;
 }
 
-export function canModifyOrder(order: Order): boolean {
+export type ModifiableOrder = Order & {
+  instrumentId: InstrumentId;
+  type: OrderType;
+  product: Product;
+};
+
+export function canModifyOrder(order: Order): order is ModifiableOrder {
   const isSupported =
     order.instrumentId !== null && order.type !== 'other' && order.product !== 'other';
   return isSupported && canCancelOrder(order);

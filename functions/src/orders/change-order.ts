@@ -106,7 +106,7 @@ export async function modifyOrder(
   }
 
   async function sendModification(session: OrderSession, brokerOrderId: string): Promise<void> {
-    if (order.instrumentId === null || !canModifyOrder(order)) {
+    if (!canModifyOrder(order)) {
       throw new CallError('conflict', 'This order can be changed only in your broker’s app.');
     }
     const instrument = session.master.getInstrument(order.instrumentId);

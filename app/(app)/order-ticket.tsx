@@ -1,0 +1,1 @@
+export { OrderTicketScreen as default } from '@/features/orders';

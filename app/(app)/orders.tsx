@@ -1,0 +1,1 @@
+export { OrderBookScreen as default } from '@/features/orders';

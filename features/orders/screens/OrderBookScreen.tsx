@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { RelinkBanner } from '@/features/broker';
+import { FeedLabel } from '@/features/instruments';
+import { ErrorNotice, MessageView, RemoteView, ScreenFrame } from '@/shared/components';
+
+import { OrderList } from '../components/OrderList';
+import { useOrderBook } from '../hooks/useOrderBook';
+
+export function OrderBookScreen(): ReactNode {
+  const { t } = useTranslation('orders');
+  const { orders, lastSync, syncError, retrySync } = useOrderBook();
+  return (
+    <ScreenFrame title={t('book.title')} isScrollable={false}>
+      <RelinkBanner />
+      {syncError && <ErrorNotice error={syncError} onRetry={retrySync} />}
+      {lastSync && <FeedLabel {...lastSync} />}
+      <RemoteView source={orders}>
+        {(loadedOrders) =>
+          loadedOrders.length > 0 ? (
+            <OrderList orders={loadedOrders} />
+          ) : (
+            <MessageView
+              icon="book-open-outline"
+              title={t('book.emptyTitle')}
+              message={t('book.emptyMessage')}
+            />
+          )
+        }
+      </RemoteView>
+    </ScreenFrame>
+  );
+}
