@@ -1,10 +1,10 @@
 import { buildInstrumentId } from '@candlewright/core/market';
 import type { Basket } from '@candlewright/core/market-data';
 import { COLLECTIONS } from '@candlewright/core/storage';
+import { publishStartingSet } from '@candlewright/functions/operator';
 import type { ServerContext } from '@candlewright/functions/platform';
 import { groupBy, kebabCase } from 'es-toolkit';
 
-import { STARTING_CALENDARS } from '../../firebase/calendar';
 import { SIMULATED_INDEX_BASKETS, SIMULATED_STOCKS } from '../simulated-broker/market/stock-list';
 
 function buildBasket(kind: Basket['kind'], name: string, symbols: string[]): Basket {
@@ -13,7 +13,10 @@ function buildBasket(kind: Basket['kind'], name: string, symbols: string[]): Bas
 }
 
 /** Writes what an operator publishes, with the simulated market's sectors and indices. */
-export async function seedOperatorData({ db }: Pick<ServerContext, 'db'>): Promise<void> {
+export async function seedOperatorData({
+  db,
+  clock,
+}: Pick<ServerContext, 'db' | 'clock'>): Promise<void> {
   const stocksBySector = groupBy(SIMULATED_STOCKS, ({ sector }) => sector);
   const baskets = [
     ...Object.entries(stocksBySector).map(([sector, stocks]) =>
@@ -28,8 +31,8 @@ export async function seedOperatorData({ db }: Pick<ServerContext, 'db'>): Promi
   const batch = db.batch();
   for (const basket of baskets)
     batch.set(db.collection(COLLECTIONS.baskets).doc(basket.id), basket);
-  for (const [exchange, calendar] of Object.entries(STARTING_CALENDARS)) {
-    batch.set(db.collection(COLLECTIONS.calendars).doc(exchange), calendar);
-  }
   await batch.commit();
+
+  const { skippedEntries } = await publishStartingSet({ db, clock });
+  for (const { path, reason } of skippedEntries) console.warn(`Skipped ${path}: ${reason}`);
 }

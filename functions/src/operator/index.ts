@@ -1,0 +1,2 @@
+export { findMalformedDocuments } from './find-malformed-documents';
+export { publishStartingSet } from './publish-starting-set';
