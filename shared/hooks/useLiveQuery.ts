@@ -13,6 +13,13 @@ function parseDocument<Data>(
   snapshot: QueryDocumentSnapshot,
   schema: z.ZodType<Data>,
 ): Data | undefined {
+  // A document duplicated in the database console keeps the original's `id`.
+  if ((snapshot.get('id') ?? snapshot.id) !== snapshot.id) {
+    console.warn(
+      `Skipped malformed document ${snapshot.ref.path}: id differs from the document id`,
+    );
+    return undefined;
+  }
   const result = schema.safeParse(snapshot.data());
   if (!result.success) {
     console.warn(

@@ -50,8 +50,11 @@ export function formatPercent(value: number | null, options: NumberFormatOptions
   return formatWithUnit(value, options, (digits) => `${digits}%`);
 }
 
-/** Shows as many decimals as `tickSize` has, and at least two. */
+/** Returns as many decimals as `tickSize` has, and at least two. */
+export function getPriceDecimals(tickSize: number): number {
+  return Math.max(2, String(tickSize).split('.')[1]?.length ?? 0);
+}
+
 export function formatPrice(price: number | null, tickSize: number): string {
-  const tickDecimals = String(tickSize).split('.')[1]?.length ?? 0;
-  return formatRupees(price, { decimals: Math.max(2, tickDecimals) });
+  return formatRupees(price, { decimals: getPriceDecimals(tickSize) });
 }
