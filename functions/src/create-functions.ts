@@ -1,6 +1,7 @@
 import { createAccountFunctions } from './accounts';
 import { BACKTEST_JOB, createBacktestFunctions } from './backtests';
 import { createBrokerLinkFunctions } from './broker-links';
+import { createDeploymentFunctions } from './deployments';
 import { createJobFunctions } from './jobs';
 import { createMarketDataFunctions } from './market-data';
 import { createOrderFunctions } from './orders';
@@ -18,6 +19,7 @@ export function createFunctions(context: ServerContext): Record<string, unknown>
     ...createOrderFunctions(context),
     ...createPortfolioFunctions(context),
     ...createBacktestFunctions(context),
+    ...createDeploymentFunctions(context),
     ...createJobFunctions(context, [BACKTEST_JOB]),
   };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { backtestSetupSchema } from '../backtests';
 import { defineCall } from '../calls';
 import { documentIdSchema } from '../storage';
 
@@ -9,12 +10,8 @@ import { signalHoldingSchema } from './signal';
 export const DEFAULT_VALIDITY_DAYS = 30;
 /** How far ahead of now `validUntil` can be. */
 export const MAX_VALIDITY_DAYS = 365;
-const MAX_CAPITAL = 1e10;
 
-export const deploymentCapitalSchema = z
-  .number('Enter the capital')
-  .positive('Capital must be more than ₹0')
-  .max(MAX_CAPITAL, 'Capital can be at most ₹1,000 crore');
+export const deploymentCapitalSchema = backtestSetupSchema.shape.capital;
 
 export const validityDaysSchema = z
   .int('Enter a whole number of days')

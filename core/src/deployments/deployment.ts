@@ -4,11 +4,13 @@ import type { User } from '../accounts';
 import { callErrorCodeSchema } from '../calls';
 import {
   brokerIdSchema,
+  exchangeDateSchema,
   type InstrumentId,
   instrumentIdSchema,
   MINUTE_MS,
   timeframeSchema,
 } from '../market';
+import { orderableSignalSchema } from '../orders';
 import { type OpenTrade, type SimulationState, simulationStateSchema } from '../simulation';
 import { strategyRulesSchema } from '../strategies';
 
@@ -17,7 +19,7 @@ import { type DeploymentState, deploymentStateSchema, getNextState } from './dep
 /** A check that changes nothing is stored only once in each such interval. */
 export const CHECKPOINT_INTERVAL_MS = 5 * MINUTE_MS;
 
-export const deploymentModeSchema = z.enum(['live', 'paper']);
+export const deploymentModeSchema = orderableSignalSchema.shape.mode;
 export type DeploymentMode = z.infer<typeof deploymentModeSchema>;
 
 /** Why the latest check could not read some or all instruments. */
@@ -41,6 +43,14 @@ const reminderLogSchema = z.object({
 });
 export type ReminderLog = z.infer<typeof reminderLogSchema>;
 
+/** Candles that the conditions read, warm-up included. */
+const historySpanSchema = z.object({
+  timeframe: timeframeSchema,
+  from: exchangeDateSchema,
+  instrumentIds: z.array(instrumentIdSchema),
+});
+export type HistorySpan = z.infer<typeof historySpanSchema>;
+
 export const deploymentSchema = z.object({
   id: z.string(),
   formatVersion: z.literal(1),
@@ -63,7 +73,7 @@ export const deploymentSchema = z.object({
   validUntil: z.number(),
   endedAt: z.number().nullable(),
   /** Fixed when deploying, so that running totals such as OBV do not shift. */
-  historyStarts: z.partialRecord(timeframeSchema, z.number()),
+  history: z.array(historySpanSchema),
   simulation: simulationStateSchema,
   closedTradeCount: z.int(),
   /** Of the closed trades, in rupees after charges and slippage. */

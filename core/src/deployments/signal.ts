@@ -1,31 +1,19 @@
 import { z } from 'zod';
 
 import { conditionSnapshotSchema } from '../evaluation';
-import {
-  type InstrumentId,
-  instrumentIdSchema,
-  MINUTE_MS,
-  productSchema,
-  sideSchema,
-} from '../market';
+import { type InstrumentId, instrumentIdSchema, MINUTE_MS } from '../market';
+import { orderableSignalSchema } from '../orders';
 import { closedTradeSchema } from '../simulation';
-
-import { deploymentModeSchema } from './deployment';
 
 const MAX_ON_TIME_DELAY_MS = 2 * MINUTE_MS;
 
-const signalFieldsSchema = z.object({
+/** `instrumentId`, `side` and `product` are those of the order that the signal asks for. */
+const signalFieldsSchema = orderableSignalSchema.extend({
   id: z.string(),
-  userId: z.string(),
   deploymentId: z.string(),
   strategyName: z.string(),
-  mode: deploymentModeSchema,
-  /** The contract to order. */
-  instrumentId: instrumentIdSchema,
   tickSize: z.number(),
-  /** The side of the order that the signal asks for. */
-  side: sideSchema,
-  product: productSchema,
+  lotSize: z.number(),
   price: z.number(),
   /** The strategy's shares or lots. An exit order is for the user's `SignalHolding` instead. */
   quantity: z.number(),
@@ -33,8 +21,6 @@ const signalFieldsSchema = z.object({
   at: z.number(),
   createdAt: z.number(),
   isLate: z.boolean(),
-  /** True once an order or a paper fill has been made from the signal. */
-  acted: z.boolean(),
   /** The entry or exit condition's values. Empty for an exit by a price level or the clock. */
   snapshots: z.array(conditionSnapshotSchema),
 });
@@ -43,8 +29,8 @@ export const entrySignalSchema = signalFieldsSchema.extend({
   kind: z.literal('entry'),
   stopPrice: z.number(),
   targetPrice: z.number(),
-  /** Set when the trade ends. */
-  exit: z.object({ signalId: z.string(), at: z.number() }).nullable(),
+  /** Set with `hasTradeEnded`. After a split, `quantity` differs from the entry's. */
+  exit: z.object({ signalId: z.string(), at: z.number(), quantity: z.number() }).nullable(),
   /** True once the user is known to hold nothing more from this entry. */
   isSettled: z.boolean(),
 });

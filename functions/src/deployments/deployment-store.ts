@@ -1,0 +1,25 @@
+import { type Deployment, type Signal, signalSchema } from '@candlewright/core/deployments';
+import { COLLECTIONS } from '@candlewright/core/storage';
+import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+
+export function getDeploymentReference(db: Firestore, deploymentId: string): DocumentReference {
+  return db.collection(COLLECTIONS.deployments).doc(deploymentId);
+}
+
+export function getSignalReference(db: Firestore, signalId: string): DocumentReference {
+  return db.collection(COLLECTIONS.signals).doc(signalId);
+}
+
+/** Leaves out the signals that do not exist. */
+export async function readSignals(db: Firestore, signalIds: readonly string[]): Promise<Signal[]> {
+  if (signalIds.length === 0) return [];
+  const snapshots = await db.getAll(...signalIds.map((id) => getSignalReference(db, id)));
+  return snapshots.flatMap((snapshot) => signalSchema.optional().parse(snapshot.data()) ?? []);
+}
+
+export function createEndFields(
+  state: 'stopped' | 'expired',
+  endedAt: number,
+): Partial<Deployment> {
+  return { state, endedAt, nextCheckAt: null, issue: null };
+}

@@ -1,0 +1,176 @@
+import { CallError } from '@candlewright/core/calls';
+import {
+  type DeploymentMode,
+  deploymentModeSchema,
+  type EntrySignal,
+  entrySignalSchema,
+  type SignalHolding,
+} from '@candlewright/core/deployments';
+import { DAY_MS, getOppositeSide } from '@candlewright/core/market';
+import { type Order, summarizeSignalOrders } from '@candlewright/core/orders';
+import { type ExitOrder, getExitSide, paperPositionSchema } from '@candlewright/core/portfolio';
+import { COLLECTIONS } from '@candlewright/core/storage';
+import { orderBy } from 'es-toolkit';
+
+import { rethrowAsCallError } from '../broker-links';
+import { listSignalOrders, readPortfolio, rescalePaperPositions } from '../orders';
+import type { ServerContext } from '../platform';
+
+import { getSignalReference } from './deployment-store';
+
+/** A broker can omit a holding while it settles, so its absence is final only after this long. */
+const SETTLEMENT_DELAY_MS = 7 * DAY_MS;
+
+/** What the orders placed from one entry signal and its exit signal add up to. */
+interface EntryBalance {
+  entry: EntrySignal;
+  quantity: number;
+  workingExitQuantity: number;
+  hasWorkingEntry: boolean;
+}
+
+function calculateBalance(entry: EntrySignal, orders: readonly Order[]): EntryBalance {
+  const { filledQty, workingQty, standingOrder } = summarizeSignalOrders(orders, entry.id);
+  const exitSummary = entry.exit && summarizeSignalOrders(orders, entry.exit.signalId);
+  // An unresolved order may have filled, which the account's position decides.
+  const unknownQuantity =
+    standingOrder?.placement === 'unresolved' ? standingOrder.qty - standingOrder.filledQty : 0;
+  const splitFactor = (entry.exit?.quantity ?? entry.quantity) / entry.quantity;
+  return {
+    entry,
+    quantity:
+      Math.round((filledQty + unknownQuantity) * splitFactor) - (exitSummary?.filledQty ?? 0),
+    workingExitQuantity: exitSummary?.workingQty ?? 0,
+    hasWorkingEntry: workingQty > 0,
+  };
+}
+
+async function readBalances(
+  { db }: ServerContext,
+  userId: string,
+  mode: DeploymentMode,
+): Promise<EntryBalance[]> {
+  const { docs } = await db
+    .collection(COLLECTIONS.signals)
+    .where('userId', '==', userId)
+    .where('mode', '==', mode)
+    .where('acted', '==', true)
+    .where('isSettled', '==', false)
+    .get();
+  const entries = orderBy(
+    docs.map((snapshot) => entrySignalSchema.parse(snapshot.data())),
+    ['at'],
+    ['desc'],
+  );
+  const signalIds = entries.flatMap(({ id, exit }) => (exit ? [id, exit.signalId] : [id]));
+  const orders = await listSignalOrders(db, userId, signalIds);
+  return entries.map((entry) => calculateBalance(entry, orders));
+}
+
+async function readPaperExits(
+  context: ServerContext,
+  userId: string,
+  balances: readonly EntryBalance[],
+): Promise<ExitOrder[]> {
+  const hasSplit = balances.some(
+    ({ entry }) => entry.exit && entry.exit.quantity !== entry.quantity,
+  );
+  if (hasSplit) await rescalePaperPositions(context, userId);
+  const { docs } = await context.db
+    .collection(COLLECTIONS.positions)
+    .where('userId', '==', userId)
+    .get();
+  return docs
+    .map((snapshot) => paperPositionSchema.parse(snapshot.data()))
+    .map(({ instrumentId, product, qty }) => ({
+      instrumentId,
+      product,
+      side: getExitSide(qty),
+      qty: Math.abs(qty),
+    }));
+}
+
+/** Returns null if the broker cannot be asked. */
+async function readBrokerExits(
+  context: ServerContext,
+  userId: string,
+): Promise<ExitOrder[] | null> {
+  try {
+    const { positions, holdings } = await readPortfolio(context, userId).catch(rethrowAsCallError);
+    return [...positions, ...holdings].flatMap(({ exit }) => exit ?? []);
+  } catch (error) {
+    if (error instanceof CallError) return null;
+    throw error;
+  }
+}
+
+/** Shares what the account holds among `balances` in their order, since the user can exit elsewhere. */
+function allocateHoldings(
+  balances: readonly EntryBalance[],
+  accountExits: readonly ExitOrder[] | null,
+): SignalHolding[] {
+  const unallocatedByKey = new Map<string, number>();
+  for (const { instrumentId, side, product, qty } of accountExits ?? []) {
+    const key = `${instrumentId}/${side}/${product}`;
+    unallocatedByKey.set(key, (unallocatedByKey.get(key) ?? 0) + qty);
+  }
+  return balances.flatMap(({ entry, workingExitQuantity, ...balance }) => {
+    const { deploymentId, instrumentId } = entry;
+    const key = `${instrumentId}/${getOppositeSide(entry.side)}/${entry.product}`;
+    // An account's exits leave out what working orders cover, which is still held.
+    const availableQuantity = (unallocatedByKey.get(key) ?? 0) + workingExitQuantity;
+    const isConfirmed = accountExits !== null;
+    const quantity = isConfirmed ? Math.min(balance.quantity, availableQuantity) : balance.quantity;
+    if (quantity <= 0) return [];
+    unallocatedByKey.set(key, availableQuantity - quantity);
+    const exitSignalId = entry.exit?.signalId ?? null;
+    return [
+      { deploymentId, entrySignalId: entry.id, exitSignalId, instrumentId, quantity, isConfirmed },
+    ];
+  });
+}
+
+/** Keeps the query of unsettled entries short. */
+async function markSettled(
+  { db, clock }: ServerContext,
+  balances: readonly EntryBalance[],
+  holdings: readonly SignalHolding[],
+): Promise<void> {
+  const heldEntryIds = new Set(holdings.map(({ entrySignalId }) => entrySignalId));
+  const settledBalances = balances.filter(({ entry: { id, exit }, quantity, hasWorkingEntry }) => {
+    if (!exit || hasWorkingEntry || heldEntryIds.has(id)) return false;
+    return quantity <= 0 || clock.now() - exit.at > SETTLEMENT_DELAY_MS;
+  });
+  await Promise.all(
+    settledBalances.map(({ entry }) =>
+      getSignalReference(db, entry.id).update({ isSettled: true }),
+    ),
+  );
+}
+
+export async function listModeHoldings(
+  context: ServerContext,
+  userId: string,
+  mode: DeploymentMode,
+): Promise<SignalHolding[]> {
+  const balances = await readBalances(context, userId, mode);
+  const openBalances = balances.filter(({ quantity }) => quantity > 0);
+  const readAccountExits = mode === 'paper' ? readPaperExits : readBrokerExits;
+  const holdings =
+    openBalances.length > 0
+      ? allocateHoldings(openBalances, await readAccountExits(context, userId, openBalances))
+      : [];
+  await markSettled(context, balances, holdings);
+  return holdings;
+}
+
+/** Lists what the user really holds from each entry signal that they acted on. */
+export async function listSignalHoldings(
+  context: ServerContext,
+  userId: string,
+): Promise<SignalHolding[]> {
+  const holdingsByMode = await Promise.all(
+    deploymentModeSchema.options.map((mode) => listModeHoldings(context, userId, mode)),
+  );
+  return holdingsByMode.flat();
+}
