@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 
 import { AccountListeners } from '@/features/account';
 import { SignedInNavigator } from '@/features/auth';
+import { SignalListener } from '@/features/deployments';
 
 export { CrashScreen as ErrorBoundary } from '@/shared/components/layout/CrashScreen';
 
@@ -9,6 +10,7 @@ export default function SignedInLayout(): ReactNode {
   return (
     <SignedInNavigator>
       <AccountListeners />
+      <SignalListener />
     </SignedInNavigator>
   );
 }

@@ -11,6 +11,7 @@ import {
   type Deployment,
   deploymentSchema,
   getEffectiveState,
+  getEndTime,
   hasEnded,
   RUNNING_STATES,
 } from '@candlewright/core/deployments';
@@ -23,7 +24,12 @@ const MAX_LISTED_ENDED_DEPLOYMENTS = 25;
 function useApplyExpiry(): (deployment: Deployment) => Deployment {
   const user = useUser();
   const now = useNow(EXPIRY_POLL_INTERVAL_MS);
-  return (deployment) => ({ ...deployment, state: getEffectiveState(deployment, user, now) });
+  return (deployment) => {
+    const state = getEffectiveState(deployment, user, now);
+    return state === deployment.state
+      ? deployment
+      : { ...deployment, state, endedAt: getEndTime(deployment, user) };
+  };
 }
 
 function useCurrentDeployments(): RemoteData<Deployment[]> {

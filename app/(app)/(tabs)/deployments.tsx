@@ -1,0 +1,1 @@
+export { DeploymentsScreen as default } from '@/features/deployments';

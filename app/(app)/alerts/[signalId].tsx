@@ -1,0 +1,1 @@
+export { SignalAlertScreen as default } from '@/features/deployments';

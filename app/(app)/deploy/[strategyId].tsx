@@ -1,0 +1,1 @@
+export { DeployScreen as default } from '@/features/deployments';

@@ -1,0 +1,1 @@
+export { DeploymentScreen as default } from '@/features/deployments';

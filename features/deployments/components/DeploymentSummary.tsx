@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { AppText, getSignTone, Panel, ValueRow } from '@/shared/components';
+import { type Deployment, hasEnded } from '@candlewright/core/deployments';
+import { formatDateTime, formatRupees } from '@candlewright/core/format';
+
+import { useSignalHoldings } from '../hooks/useSignalHoldings';
+
+import { CheckStatus } from './CheckStatus';
+import { DeploymentPills } from './DeploymentPills';
+import { EndWarning } from './EndWarning';
+import { UnexitedHoldings } from './UnexitedHoldings';
+
+export function DeploymentSummary({
+  deployment,
+  now,
+}: {
+  deployment: Deployment;
+  now: number;
+}): ReactNode {
+  const { t } = useTranslation('deployments');
+  const { data: holdings = [] } = useSignalHoldings();
+  const { netPnl, closedTradeCount } = deployment;
+  return (
+    <>
+      <UnexitedHoldings deploymentId={deployment.id} holdings={holdings} />
+      <Panel>
+        <DeploymentPills deployment={deployment} />
+        <View>
+          <AppText variant="label" tone="muted">
+            {t('detail.netPnl', { count: closedTradeCount })}
+          </AppText>
+          <AppText variant="display" tone={getSignTone(netPnl)} isNumeric>
+            {formatRupees(netPnl, { signed: true })}
+          </AppText>
+          <AppText variant="caption" tone="muted">
+            {t('detail.netPnlNote')}
+          </AppText>
+        </View>
+        <ValueRow
+          label={t('detail.capital')}
+          value={formatRupees(deployment.capital, { decimals: 0 })}
+        />
+        {!hasEnded(deployment.state) && (
+          <ValueRow label={t('detail.validUntil')} value={formatDateTime(deployment.validUntil)} />
+        )}
+        <CheckStatus deployment={deployment} now={now} />
+        <EndWarning deployment={deployment} now={now} />
+      </Panel>
+    </>
+  );
+}
