@@ -5,4 +5,4 @@ export { InstrumentSearchSheet } from './components/InstrumentSearchSheet';
 export { useBaskets } from './hooks/useBaskets';
 export { useCalendars } from './hooks/useCalendars';
 export { useInstrument, useInstruments } from './hooks/useInstruments';
-export { useQuotes } from './hooks/useQuotes';
+export { type QuoteBatch, useQuotes } from './hooks/useQuotes';

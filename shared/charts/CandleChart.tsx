@@ -3,7 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Line } from 'react-native-svg';
 
-import { formatCount, formatPrice } from '@candlewright/core/format';
+import {
+  formatCount,
+  formatNumber,
+  formatPrice,
+  getPriceDecimals,
+} from '@candlewright/core/format';
 import { type Candles, isIntraday, type Timeframe } from '@candlewright/core/market';
 
 import { usePalette } from '../theme/usePalette';
@@ -55,7 +60,8 @@ export function CandleChart({
   const lastIndex = candles.time.length - 1;
   const formatTime = (time: number): string => formatPointTime(time, isIntraday(timeframe));
   // Four prices share one row, which has no room for their rupee signs.
-  const formatBarePrice = (price: number): string => formatPrice(price, tickSize).replace('₹', '');
+  const formatBarePrice = (price: number): string =>
+    formatNumber(price, { decimals: getPriceDecimals(tickSize) });
   const lastPriceLabel = showsLastPrice ? formatBarePrice(candles.close[lastIndex]) : undefined;
   const geometry = useMemo(() => {
     if (width === 0 || candles.time.length === 0) return null;

@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 
 import { AppText, getSignTone } from '@/shared/components';
 import type { Quote } from '@candlewright/core/brokers';
-import { formatPercent, formatPrice, MISSING_VALUE } from '@candlewright/core/format';
+import {
+  formatPercent,
+  formatRupees,
+  getPriceDecimals,
+  MISSING_VALUE,
+} from '@candlewright/core/format';
 
 interface DayChangeProps {
   quote: Pick<Quote, 'lastPrice' | 'previousClose'> | undefined;
@@ -23,7 +28,7 @@ export function DayChange({ quote, tickSize }: DayChangeProps): ReactNode {
   return (
     <AppText variant="label" tone={getSignTone(change)} isNumeric>
       {tickSize
-        ? `${change > 0 ? '+' : ''}${formatPrice(change, tickSize)} (${percentText})`
+        ? `${formatRupees(change, { signed: true, decimals: getPriceDecimals(tickSize) })} (${percentText})`
         : percentText}
     </AppText>
   );

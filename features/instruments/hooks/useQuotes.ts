@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 
@@ -9,7 +10,7 @@ import { type FeedSource, getQuotesCall } from '@candlewright/core/market-data';
 
 const POLL_INTERVAL_MS = 3000;
 
-interface QuoteBatch {
+export interface QuoteBatch {
   /** Omits an instrument that has no price. */
   quotes: ReadonlyMap<InstrumentId, Quote>;
   source: FeedSource;
@@ -21,7 +22,12 @@ export function useQuotes(instrumentIds: readonly InstrumentId[]): RemoteData<Qu
   const { data, error, refetch } = useCallQuery(
     getQuotesCall,
     { instrumentIds: uniq(instrumentIds).sort() },
-    { enabled: instrumentIds.length > 0, staleTime: 0, pollIntervalMs: POLL_INTERVAL_MS },
+    {
+      enabled: instrumentIds.length > 0,
+      staleTime: 0,
+      pollIntervalMs: POLL_INTERVAL_MS,
+      placeholderData: instrumentIds.length > 0 ? keepPreviousData : undefined,
+    },
   );
   const batch = useMemo(
     () =>

@@ -1,0 +1,1 @@
+export { TechnicalsScreen as default } from '@/features/technicals';

@@ -1,0 +1,1 @@
+export { TechnicalsScreen } from './screens/TechnicalsScreen';
