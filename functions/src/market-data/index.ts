@@ -1,4 +1,5 @@
 export type { CandleRequest, CandleResult, LoadedCandles } from './candle-requests';
+export { toCandleRows } from './candle-rows';
 export { type ContractExpiries, readContractExpiries } from './contract-expiries';
 export { type Feed, openFeed } from './feed';
 export { type InstrumentMaster, toInstrument } from './instrument-master';

@@ -1,4 +1,3 @@
-import type { CandleRow, Candles } from '@candlewright/core/market';
 import { getCandlesCall, getQuotesCall, listInstrumentsCall } from '@candlewright/core/market-data';
 import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 import pMap from 'p-map';
@@ -13,6 +12,7 @@ import {
   type ServerContext,
 } from '../platform';
 
+import { toCandleRows } from './candle-rows';
 import { openFeed } from './feed';
 import { loadInstrumentMaster } from './instrument-master-store';
 import { listInstruments } from './list-instruments';
@@ -25,17 +25,6 @@ interface MarketDataFunctions {
   getQuotes: Callable;
   getCandles: Callable;
   refreshInstrumentMasters: ScheduleFunction;
-}
-
-function toCandleRows({ time, open, high, low, close, volume }: Candles): [...CandleRow][] {
-  return Array.from(time, (barTime, index) => [
-    barTime,
-    open[index],
-    high[index],
-    low[index],
-    close[index],
-    volume[index],
-  ]);
 }
 
 export function createMarketDataFunctions(context: ServerContext): MarketDataFunctions {

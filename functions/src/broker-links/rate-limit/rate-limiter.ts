@@ -8,6 +8,8 @@ import { reserveSharedPermits } from './permit-store';
 
 /** Bounds how long a new waiter's deadline goes unchecked. */
 const MAX_POLL_INTERVAL_MS = 1000;
+/** A burst queues up at the broker, which then counts its last requests in the next window. */
+const MIN_SEND_INTERVAL_MS = 16;
 
 export interface PermitOptions {
   priority: RequestPriority;
@@ -20,6 +22,12 @@ interface Waiter {
   deadline: number;
   resolve: (permitTime: number) => void;
   reject: (error: unknown) => void;
+}
+
+function rejectOverdueWaiters(queue: Waiter[], permitTime: number): void {
+  for (const waiter of remove(queue, ({ deadline }) => deadline < permitTime)) {
+    waiter.reject(new BrokerError('rateLimited', 'The broker is busy. Try again in a moment.'));
+  }
 }
 
 /** This process's client of one shared rate limit. Concurrent requests share one Firestore write. */
@@ -75,10 +83,11 @@ export class RateLimiter {
       this.userId,
       { windows: this.windows, priority, permitCount: queue.length },
     );
-    for (const permitTime of permitTimes) queue.shift()?.resolve(permitTime);
-    for (const waiter of remove(queue, ({ deadline }) => deadline < nextPermitTime)) {
-      waiter.reject(new BrokerError('rateLimited', 'The broker is busy. Try again in a moment.'));
+    for (const permitTime of permitTimes) {
+      rejectOverdueWaiters(queue, permitTime);
+      queue.shift()?.resolve(permitTime);
     }
+    rejectOverdueWaiters(queue, nextPermitTime);
     const waitMs = Math.min(retryTime - Date.now(), MAX_POLL_INTERVAL_MS);
     if (queue.length > 0 && waitMs > 0) await delay(waitMs);
   }
@@ -89,8 +98,11 @@ export class RateLimiter {
    */
   private async waitForSendTime(permitTime: number): Promise<void> {
     const [shortestWindow] = this.windows;
-    const getWaitMs = (): number =>
-      findPermitTime(this.recentSendTimes, [shortestWindow], permitTime) - Date.now();
+    const getWaitMs = (): number => {
+      const pacedTime = (this.recentSendTimes.at(-1) ?? 0) + MIN_SEND_INTERVAL_MS;
+      const earliestTime = Math.max(permitTime, pacedTime);
+      return findPermitTime(this.recentSendTimes, [shortestWindow], earliestTime) - Date.now();
+    };
     for (let waitMs = getWaitMs(); waitMs > 0; waitMs = getWaitMs()) await delay(waitMs);
     this.recentSendTimes = [...this.recentSendTimes, Date.now()].slice(-shortestWindow.maxRequests);
   }

@@ -8,13 +8,7 @@ import { type CandleSpan, type ChunksById, type FetchedSpan, findMissingSpans } 
 import { getDayStartTime } from './day-ranges';
 import { planFetches } from './fetch-plan';
 import { detectSplit, type SeriesState } from './series-state';
-import {
-  dropSeries,
-  readChunks,
-  readSeriesStates,
-  type SeriesRead,
-  storeFetchedSpan,
-} from './series-store';
+import { dropSeries, readSeries, type SeriesRead, storeFetchedSpan } from './series-store';
 
 const REQUESTS_IN_FLIGHT = 4;
 /** A fill takes two passes, and one more after a split or a change of date. */
@@ -40,10 +34,7 @@ export async function fillSeries(
   let requiredFetchedAt = minFetchedAt;
   for (let pass = 0; pass < MAX_PASSES; pass++) {
     const now = context.clock.now();
-    const [[chunks], [state]] = await Promise.all([
-      readChunks(context.db, [series], now),
-      readSeriesStates(context.db, [series.reference]),
-    ]);
+    const { state, chunks } = await readSeries(context.db, series, now);
     const missingSpans = series.spans.flatMap((span) =>
       findMissingSpans(chunks, span, now, requiredFetchedAt),
     );

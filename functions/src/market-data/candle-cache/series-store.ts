@@ -2,13 +2,17 @@ import { type BrokerId, DAY_MS, type InstrumentId } from '@candlewright/core/mar
 import type { Split } from '@candlewright/core/market-data';
 import { COLLECTIONS } from '@candlewright/core/storage';
 import { uniq } from 'es-toolkit';
-import { type DocumentReference, type Firestore, Timestamp } from 'firebase-admin/firestore';
+import {
+  type DocumentReference,
+  type DocumentSnapshot,
+  type Firestore,
+  Timestamp,
+} from 'firebase-admin/firestore';
 
 import { updateAtomically } from '../../platform';
 
 import {
   type CandleSpan,
-  type Chunk,
   type ChunksById,
   chunkSchema,
   type FetchedSpan,
@@ -40,32 +44,53 @@ export function listChunkIds(spans: readonly CandleSpan[], now: number): string[
   return uniq(spans.flatMap((span) => listChunkParts(span, now)).map((part) => part.chunkId));
 }
 
-/** Reads one consistent snapshot in one round trip. The result is parallel to `reads`. */
+function listChunkReferences({ reference, spans }: SeriesRead, now: number): DocumentReference[] {
+  const collection = reference.collection(CHUNKS_COLLECTION);
+  return listChunkIds(spans, now).map((chunkId) => collection.doc(chunkId));
+}
+
+/** Reads one consistent snapshot in one round trip. */
+async function readDocuments(
+  db: Firestore,
+  references: readonly DocumentReference[],
+): Promise<DocumentSnapshot[]> {
+  return references.length > 0 ? db.getAll(...references) : [];
+}
+
+function parseChunks(snapshots: readonly DocumentSnapshot[]): ChunksById {
+  const existing = snapshots.filter((snapshot) => snapshot.exists);
+  return new Map(existing.map((snapshot) => [snapshot.id, chunkSchema.parse(snapshot.data())]));
+}
+
+/** The result is parallel to `reads`. */
 export async function readChunks(
   db: Firestore,
   reads: readonly SeriesRead[],
   now: number,
 ): Promise<ChunksById[]> {
-  const chunksByRead = reads.map(() => new Map<string, Chunk>());
-  const documents = reads.flatMap(({ reference, spans }, readIndex) => {
-    const collection = reference.collection(CHUNKS_COLLECTION);
-    return listChunkIds(spans, now).map((id) => ({ readIndex, reference: collection.doc(id) }));
-  });
-  if (documents.length === 0) return chunksByRead;
+  const referencesByRead = reads.map((read) => listChunkReferences(read, now));
+  const snapshots = await readDocuments(db, referencesByRead.flat());
+  return referencesByRead.map((references) => parseChunks(snapshots.splice(0, references.length)));
+}
 
-  const snapshots = await db.getAll(...documents.map((document) => document.reference));
-  for (const [index, snapshot] of snapshots.entries()) {
-    if (!snapshot.exists) continue;
-    chunksByRead[documents[index].readIndex].set(snapshot.id, chunkSchema.parse(snapshot.data()));
-  }
-  return chunksByRead;
+export async function readSeries(
+  db: Firestore,
+  read: SeriesRead,
+  now: number,
+): Promise<{ state: SeriesState; chunks: ChunksById }> {
+  const references = [read.reference, ...listChunkReferences(read, now)];
+  const [stateSnapshot, ...chunkSnapshots] = await readDocuments(db, references);
+  return {
+    state: seriesStateSchema.parse(stateSnapshot.data() ?? {}),
+    chunks: parseChunks(chunkSnapshots),
+  };
 }
 
 export async function readSeriesStates(
   db: Firestore,
   references: readonly DocumentReference[],
 ): Promise<SeriesState[]> {
-  const snapshots = references.length > 0 ? await db.getAll(...references) : [];
+  const snapshots = await readDocuments(db, references);
   return snapshots.map((snapshot) => seriesStateSchema.parse(snapshot.data() ?? {}));
 }
 
