@@ -1,4 +1,4 @@
-// Usage: npm run publish:starting-set -- --project ID [--restore-deleted]
+// Usage: npm run operator:publish -- --project ID [--restore-deleted]
 import { parseArgs } from 'node:util';
 
 import { findMalformedDocuments, publishStartingSet } from '../src/operator';

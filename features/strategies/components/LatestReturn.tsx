@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,11 +7,13 @@ import { View } from 'react-native';
 import { AppIcon, AppText, getSignTone, Panel, type Tone } from '@/shared/components';
 import type { LatestBacktest } from '@candlewright/core/backtests';
 import { formatCount, formatDate, formatPercent } from '@candlewright/core/format';
-import type { Strategy } from '@candlewright/core/strategies';
+import { type StrategyRules, strategyRulesSchema } from '@candlewright/core/strategies';
+
+const RULE_FIELDS = strategyRulesSchema.keyof().options;
 
 interface LatestReturnProps {
   /** The strategy's current rules. */
-  rules: Strategy;
+  rules: StrategyRules;
   backtest: LatestBacktest;
 }
 
@@ -23,7 +26,8 @@ interface ReturnDisplay {
 function useReturnDisplay({ rules, backtest }: LatestReturnProps): ReturnDisplay {
   const { t } = useTranslation('strategies');
   const { netReturnPct, tradeCount } = backtest;
-  const isOutdated = backtest.strategyRevision !== rules.revision;
+  // `revision` is no guide: a rename increments it, and an edit in the console does not.
+  const isOutdated = RULE_FIELDS.some((field) => !isEqual(rules[field], backtest.rules[field]));
   if (tradeCount === 0) return { text: t('lastBacktest.noTrades'), tone: 'muted', isOutdated };
   return {
     text: formatPercent(netReturnPct, { signed: true }),
@@ -32,16 +36,16 @@ function useReturnDisplay({ rules, backtest }: LatestReturnProps): ReturnDisplay
   };
 }
 
-export function LatestReturnLabel(props: LatestReturnProps): ReactNode {
+export function LatestReturnRow(props: LatestReturnProps): ReactNode {
   const { t } = useTranslation('strategies');
   const { text, tone, isOutdated } = useReturnDisplay(props);
   return (
-    <View className="max-w-[40%] items-end gap-1">
+    <View className="flex-row items-center gap-3 border-t border-divider pt-3">
+      <AppText variant="caption" tone={isOutdated ? 'brand' : 'muted'} className="flex-1">
+        {t(isOutdated ? 'lastBacktest.earlierRules' : 'lastBacktest.label')}
+      </AppText>
       <AppText variant="heading" tone={tone} isNumeric>
         {text}
-      </AppText>
-      <AppText variant="caption" tone={isOutdated ? 'brand' : 'muted'} className="text-right">
-        {t(isOutdated ? 'lastBacktest.earlierRules' : 'lastBacktest.label')}
       </AppText>
     </View>
   );

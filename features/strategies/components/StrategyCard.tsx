@@ -7,7 +7,7 @@ import type { LatestBacktest } from '@candlewright/core/backtests';
 import { describeConditionGroup } from '@candlewright/core/conditions';
 import type { Strategy } from '@candlewright/core/strategies';
 
-import { LatestReturnLabel } from './LatestReturn';
+import { LatestReturnRow } from './LatestReturn';
 import { StrategyFacts } from './StrategyFacts';
 
 interface StrategyCardProps {
@@ -19,18 +19,14 @@ export function StrategyCard({ strategy, latestBacktest }: StrategyCardProps): R
   const router = useRouter();
   return (
     <Panel className="mb-3" onPress={() => router.push(`/strategies/${strategy.id}`)}>
-      <View className="flex-row items-start gap-4">
-        <View className="flex-1 gap-1">
-          <AppText variant="heading" numberOfLines={3}>
-            {strategy.name}
-          </AppText>
-          <AppText variant="caption" tone="muted" numberOfLines={3}>
-            {strategy.idea ?? describeConditionGroup(strategy.entry)}
-          </AppText>
-        </View>
-        {latestBacktest && <LatestReturnLabel rules={strategy} backtest={latestBacktest} />}
+      <View className="flex-1 gap-1">
+        <AppText variant="heading">{strategy.name}</AppText>
+        <AppText variant="caption" tone="muted" numberOfLines={3}>
+          {strategy.idea ?? describeConditionGroup(strategy.entry)}
+        </AppText>
       </View>
       <StrategyFacts rules={strategy} />
+      {latestBacktest && <LatestReturnRow rules={strategy} backtest={latestBacktest} />}
     </Panel>
   );
 }
