@@ -4,3 +4,7 @@ export { JobStatusView } from './components/JobStatusView';
 export { useBacktest } from './hooks/useBacktest';
 export { useJobId } from './hooks/useJobId';
 export { useLatestReturns } from './hooks/useLatestReturns';
+export { BacktestScreen } from './screens/BacktestScreen';
+export { CompareScreen } from './screens/CompareScreen';
+export { TradeListScreen } from './screens/TradeListScreen';
+export { TradeScreen } from './screens/TradeScreen';

@@ -24,7 +24,6 @@ const backtestRequestSchema = backtestSetupSchema.extend({
   formatVersion: z.literal(1),
   strategyId: documentIdSchema,
   strategyName: z.string(),
-  strategyRevision: z.int(),
   /** A copy, so that editing the strategy changes no earlier run. */
   rules: strategyRulesSchema,
 });
@@ -60,7 +59,7 @@ export type Backtest = z.infer<typeof backtestSchema>;
 export const latestBacktestSchema = z.object({
   userId: z.string(),
   strategyId: documentIdSchema,
-  strategyRevision: z.int(),
+  rules: strategyRulesSchema,
   backtestId: documentIdSchema,
   createdAt: z.number(),
   netReturnPct: z.number(),

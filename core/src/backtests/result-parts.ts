@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { InstrumentId } from '../market';
 
-/** With 40 conditions, a page of entry values stays under half of Firestore's 1 MiB limit. */
+/** With 40 conditions, a page of entry values takes at most 620 kB of a document's 1 MiB. */
 export const TRADES_PER_PAGE = 250;
 
 /** Trades are stored in both orders, so that either list opens by reading one page. */

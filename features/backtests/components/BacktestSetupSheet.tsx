@@ -39,7 +39,7 @@ export function BacktestSetupSheet({
   });
   const [from, to] = useWatch({ control, name: ['from', 'to'] });
   const { startBacktest, isPending, error } = useStartBacktest(
-    { strategyId: strategy.id, strategyRevision: strategy.revision },
+    { strategyId: strategy.id, rules: strategy },
     (backtestId) => {
       onClose();
       router.push(`/backtests/${backtestId}`);

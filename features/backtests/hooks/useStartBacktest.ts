@@ -1,5 +1,9 @@
 import { useCall } from '@/shared/hooks/useCall';
-import { type BacktestSetup, runBacktestCall } from '@candlewright/core/backtests';
+import {
+  type BacktestRequest,
+  type BacktestSetup,
+  runBacktestCall,
+} from '@candlewright/core/backtests';
 import type { CallError } from '@candlewright/core/calls';
 
 import { useJobId } from './useJobId';
@@ -10,9 +14,9 @@ interface BacktestStarter {
   error: CallError | null;
 }
 
-/** A change of `strategyRevision` makes the next call a new backtest, even after a failed call. */
+/** A change of `rules` makes the next call a new backtest, even after a failed call. */
 export function useStartBacktest(
-  { strategyId, strategyRevision }: { strategyId: string; strategyRevision: number },
+  { strategyId, rules }: Pick<BacktestRequest, 'strategyId' | 'rules'>,
   onStarted: (backtestId: string) => void,
 ): BacktestStarter {
   const { mutate, isPending, error } = useCall(runBacktestCall);
@@ -21,7 +25,7 @@ export function useStartBacktest(
   function startBacktest({ from, to, capital, slippagePct }: BacktestSetup): void {
     const input = { strategyId, from, to, capital, slippagePct };
     mutate(
-      { ...input, backtestId: getJobId({ ...input, strategyRevision }) },
+      { ...input, backtestId: getJobId({ ...input, rules }) },
       {
         onSuccess({ backtestId }) {
           resetJobId();

@@ -10,7 +10,7 @@ import { formatDateRange, formatWholeRupees } from './result-format';
 
 type ComparedRun = Pick<BacktestRequest, 'rules' | 'from' | 'to' | 'capital' | 'slippagePct'>;
 
-export interface ComparisonRow {
+export interface SettingChange {
   label: string;
   first: string;
   second: string;
@@ -60,7 +60,7 @@ export function listChanges(
   firstRun: ComparedRun,
   secondRun: ComparedRun,
   t: TFunction<'backtests'>,
-): ComparisonRow[] {
+): SettingChange[] {
   return zip(describeSettings(firstRun, secondRun, t), describeSettings(secondRun, firstRun, t))
     .map(([first, second]) => ({ label: first.label, first: first.text, second: second.text }))
     .filter(({ first, second }) => first !== second);

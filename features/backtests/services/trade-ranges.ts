@@ -1,6 +1,6 @@
 import { range, sumBy, takeWhile } from 'es-toolkit';
 
-import { type FinishedBacktest, getPageIndex, type TradeOrder } from '@candlewright/core/backtests';
+import { getPageIndex, type InstrumentResult, type TradeOrder } from '@candlewright/core/backtests';
 import type { InstrumentId } from '@candlewright/core/market';
 
 /** The trades [`startIndex`, `endIndex`) of one stored order. */
@@ -10,13 +10,13 @@ export interface TradeRange {
   endIndex: number;
 }
 
-function countTrades(results: FinishedBacktest['results']): number {
+function countTrades(results: readonly InstrumentResult[]): number {
   return sumBy(results, ({ metrics }) => metrics.trades);
 }
 
 /** Returns the range of all trades if `instrumentId` is omitted. */
 export function getTradeRange(
-  results: FinishedBacktest['results'],
+  results: readonly InstrumentResult[],
   instrumentId?: InstrumentId,
 ): TradeRange {
   if (!instrumentId)
@@ -32,4 +32,16 @@ export function listPageIndices({ startIndex, endIndex }: TradeRange): number[] 
   return startIndex < endIndex
     ? range(getPageIndex(startIndex), getPageIndex(endIndex - 1) + 1)
     : [];
+}
+
+/** Returns the row that the trade with `tradeIndex` belongs to, if there is such a trade. */
+export function findResultOfTrade(
+  results: readonly InstrumentResult[],
+  tradeIndex: number,
+): InstrumentResult | undefined {
+  if (!Number.isInteger(tradeIndex)) return undefined;
+  return results.find(({ instrumentId }) => {
+    const { startIndex, endIndex } = getTradeRange(results, instrumentId);
+    return startIndex <= tradeIndex && tradeIndex < endIndex;
+  });
 }

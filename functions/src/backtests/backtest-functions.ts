@@ -31,7 +31,6 @@ async function enqueueBacktest(
     formatVersion: 1,
     strategyId,
     strategyName: strategy.name,
-    strategyRevision: strategy.revision,
     rules,
   };
   await enqueueJob(context, BACKTEST_JOB, {

@@ -73,7 +73,7 @@ async function executeBacktest(
   const latest: LatestBacktest = {
     userId,
     strategyId,
-    strategyRevision: backtest.strategyRevision,
+    rules,
     backtestId: backtest.id,
     createdAt: backtest.createdAt,
     netReturnPct: report.summary.net.returnPct,

@@ -6,7 +6,7 @@ import type { JobProgress } from '@candlewright/core/jobs';
 import { type InstrumentId, MINUTE_MS, parseInstrumentId } from '@candlewright/core/market';
 import type { SimulationMarket } from '@candlewright/core/simulation';
 import type { StrategyRules } from '@candlewright/core/strategies';
-import { compact, countBy, groupBy } from 'es-toolkit';
+import { compact, countBy, groupBy, uniq } from 'es-toolkit';
 import pMap from 'p-map';
 
 import { type CandleRequest, type CandleResult, type Feed, loadCalendars } from '../market-data';
@@ -43,21 +43,23 @@ function createProgressListener(
   };
 }
 
-/** Without a named instrument's candles, its conditions would be false for every instrument. */
-function requireNamedInstruments(
-  { entry, exit }: StrategyRules,
-  failures: LoadedMarket['failures'],
-): void {
+/** Returns the instruments that conditions name, such as an index. */
+export function listNamedInstrumentIds({ entry, exit }: StrategyRules): InstrumentId[] {
   const refs = compact([entry, exit])
     .flatMap(listConditions)
     .flatMap(({ left, right }) => [left, right].flatMap(listIndicatorRefs));
-  for (const [instrumentId, { code, message }] of failures) {
-    if (refs.some((ref) => ref.instrument === instrumentId)) {
-      throw new CallError(
-        code,
-        `A condition needs prices of ${formatInstrumentId(instrumentId)}. ${message}`,
-      );
-    }
+  return uniq(compact(refs.map((ref) => ref.instrument)));
+}
+
+/** Without a named instrument's candles, its conditions would be false for every instrument. */
+function requireNamedInstruments(rules: StrategyRules, failures: LoadedMarket['failures']): void {
+  for (const instrumentId of listNamedInstrumentIds(rules)) {
+    const error = failures.get(instrumentId);
+    if (!error) continue;
+    throw new CallError(
+      error.code,
+      `A condition needs prices of ${formatInstrumentId(instrumentId)}. ${error.message}`,
+    );
   }
 }
 

@@ -1,0 +1,1 @@
+export { BacktestScreen as default } from '@/features/backtests';

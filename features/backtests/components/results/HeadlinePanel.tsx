@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppText, Panel } from '@/shared/components';
+import type { FinishedBacktest } from '@candlewright/core/backtests';
+
+import { createReturnFigure } from '../../services/result-figures';
+import { formatWholePnl, formatWholeRupees } from '../../services/result-format';
+import { FigureGrid } from '../FigureGrid';
+import { HeadlineFigure } from '../HeadlineFigure';
+
+export function HeadlinePanel({ backtest }: { backtest: FinishedBacktest }): ReactNode {
+  const { t } = useTranslation('backtests');
+  const { net, metrics } = backtest.summary;
+  const hasNextOpenReturn = net.nextOpenReturnPct !== null;
+  const comparisons = [
+    createReturnFigure(t('headline.buyAndHold'), net.buyAndHoldReturnPct),
+    hasNextOpenReturn
+      ? createReturnFigure(t('headline.nextOpen'), net.nextOpenReturnPct)
+      : createReturnFigure(t('headline.beforeCosts'), metrics.totalPnlPct),
+  ];
+  return (
+    <Panel>
+      <HeadlineFigure
+        {...createReturnFigure(t('headline.netReturn'), net.returnPct)}
+        explanation={t('headline.netPnl', {
+          pnl: formatWholePnl(net.pnl),
+          capital: formatWholeRupees(backtest.capital),
+        })}
+      />
+      <FigureGrid isFilled figures={comparisons} />
+      {hasNextOpenReturn && metrics.trades > 0 && (
+        <AppText variant="caption" tone="muted">
+          {t('headline.nextOpenHint')}
+        </AppText>
+      )}
+    </Panel>
+  );
+}
