@@ -117,17 +117,22 @@ function describeSide(operand: Operand, otherSide: Operand): string {
   return formatCalendarConstant(operand, otherSide) ?? describeOperand(operand) + unit;
 }
 
-function describeComparison({ left, comparator, right }: Condition): string {
+/** Returns "is above", or "is after" if the condition is about the time or the weekday. */
+export function describeComparator({ left, comparator, right }: Condition): string {
+  const calendarConstant =
+    formatCalendarConstant(right, left) ?? formatCalendarConstant(left, right);
+  return (calendarConstant ? CALENDAR_COMPARATOR_PHRASES : COMPARATOR_PHRASES)[comparator];
+}
+
+function describeComparison(condition: Condition): string {
+  const { left, comparator, right } = condition;
   if (isIndicatorRef(left) && hasUnit(left, 'flag') && comparator === 'gt' && right === 0) {
     const { instrument, ...ref } = left;
     const location = instrument ? ` in ${formatInstrumentId(instrument)}` : '';
     const verb = ref.offset ? 'formed' : 'forms';
     return `the ${describeIndicator(ref)} pattern ${verb}${location}${describeSeries(ref)}`;
   }
-  const calendarConstant =
-    formatCalendarConstant(right, left) ?? formatCalendarConstant(left, right);
-  const phrases = calendarConstant ? CALENDAR_COMPARATOR_PHRASES : COMPARATOR_PHRASES;
-  return `${describeSide(left, right)} ${phrases[comparator]} ${describeSide(right, left)}`;
+  return `${describeSide(left, right)} ${describeComparator(condition)} ${describeSide(right, left)}`;
 }
 
 /** Returns a clause that can follow "when". */
@@ -141,8 +146,8 @@ export function describeAsClause(item: ConditionItem): string {
 }
 
 /** Returns a sentence without a full stop: "The close is above the high 1 bar ago". */
-export function describeCondition(condition: Condition): string {
-  return upperFirst(describeAsClause(condition));
+export function describeCondition(item: ConditionItem): string {
+  return upperFirst(describeAsClause(item));
 }
 
 export function describeConditionGroup(group: ConditionGroup): string {

@@ -58,30 +58,36 @@ export function renderOperand(operand: Operand, notation: Notation, minPrecedenc
   return precedence !== undefined && precedence < minPrecedence ? `(${text})` : text;
 }
 
+/** NaN is a number field that the user has yet to fill in. */
+function formatConstant(value: number): string {
+  return Number.isNaN(value) ? '?' : String(value);
+}
+
 export function formatParams({ key, params }: IndicatorRef): string[] {
   const definition = getIndicator(key);
   return [...params, ...getDefaultParams(definition).slice(params.length)].map(
-    (value, index) => definition.parameters[index]?.choices?.[value] ?? String(value),
+    (value, index) => definition.parameters[index]?.choices?.[value] ?? formatConstant(value),
   );
 }
 
 function formatRef(ref: IndicatorRef): string {
   const definition = getIndicator(ref.key);
   const output = getRefOutput(ref);
+  const { offset = 0 } = ref;
   const sources = ref.source === undefined ? [] : [formatOperand(ref.source)];
   const argumentTexts = [...sources, ...formatParams(ref)];
   return [
     definition.shortName,
     argumentTexts.length > 0 ? `(${argumentTexts.join(', ')})` : '',
     output === findMainOutput(definition) ? '' : `.${output.field}`,
-    ref.offset ? `[${ref.offset}]` : '',
+    offset === 0 ? '' : `[${formatConstant(offset)}]`,
     ref.timeframe ? ` on ${ref.timeframe}` : '',
     ref.instrument ? ` of "${formatInstrument(ref.instrument)}"` : '',
   ].join('');
 }
 
 const TEXT_NOTATION: Notation = {
-  number: String,
+  number: formatConstant,
   indicator: formatRef,
   add: (left, right) => `${left} + ${right}`,
   subtract: (left, right) => `${left} - ${right}`,

@@ -3,7 +3,20 @@ export { formatCalendarConstant, WEEKDAY_NAMES } from './calendar-constants';
 export * from './condition-tree';
 export * from './describe';
 export type { SuggestionOptions } from './editor/completions';
+export * from './editor/default-condition';
+export {
+  createGroupDraft,
+  flattenGroupDraft,
+  type GroupDraft,
+  hasAlternatives,
+  isGroupDraft,
+  type ItemDraft,
+  listRowEntries,
+  type RowDraft,
+} from './editor/group-draft';
+export * from './editor/name-search';
 export * from './editor/parameter-hint';
+export * from './editor/parse-draft';
 export * from './editor/suggestions';
 export * from './editor/tree-edits';
 export { COMPARATOR_TEXT, formatCondition, formatConditionGroup, formatOperand } from './format';
@@ -19,6 +32,7 @@ export { createIndicatorRef, normalizeCondition, normalizeConditionGroup } from 
 export * from './text/parse';
 export type { ParseOptions } from './text/parse-options';
 export type { TextError, TextRange } from './text/text-error';
+export { listIndicatorNames, POPULAR_INDICATOR_KEYS } from './text/vocabulary';
 export { findConditionProblem } from './validation/condition-problems';
 export * from './validation/condition-schema';
 export { findExceededSizeLimit } from './validation/size-guard';

@@ -1,6 +1,6 @@
 import { isEqual, minBy, omit } from 'es-toolkit';
 
-import { type ConditionGroup, isConditionGroup, listConditions } from '../conditions';
+import { hasAlternatives, listConditions } from '../conditions';
 import {
   type Exchange,
   type InstrumentId,
@@ -68,10 +68,6 @@ export function applyBasicMode(rules: StrategyRules): StrategyRules {
     ...getBasicModeDefaults(rules.instruments),
     entry: { op: 'and', items: listConditions(rules.entry) },
   };
-}
-
-function hasAlternatives({ op, items }: ConditionGroup): boolean {
-  return (op === 'or' && items.length > 1) || items.filter(isConditionGroup).some(hasAlternatives);
 }
 
 /** Returns the settings whose effect on trading `applyBasicMode` would remove. */

@@ -36,7 +36,13 @@ describe('suggestions', () => {
 
   test('leave out hidden indicators', () => {
     expect(listSuggestedTexts('supertr|')).toContain('Supertrend(10, 3)');
-    expect(listSuggestedTexts('supertr|', { hiddenKeys: new Set(['supertrend']) })).toEqual([]);
+    const listings = { supertrend: { name: 'Supertrend', hidden: true } };
+    expect(listSuggestedTexts('supertr|', { listings })).toEqual([]);
+  });
+
+  test("find an indicator by the operator's name for it", () => {
+    const listings = { rsi: { name: 'Heat gauge', hidden: false } };
+    expect(listSuggestedTexts('heat g|', { listings })).toEqual(['RSI(14)']);
   });
 
   test("offer only time frames longer than the strategy's", () => {

@@ -1,48 +1,101 @@
 import {
+  createGroupDraft,
   duplicateItem,
-  formatConditionGroup,
-  getItem,
+  flattenGroupDraft,
+  type GroupDraft,
   insertItem,
+  isGroupDraft,
   moveItem,
   removeItem,
-  replaceItem,
+  setRowText,
+  wrapItemInGroup,
 } from '..';
 
-import { readCondition, readGroup } from './fixtures';
+import { readGroup } from './fixtures';
 
-const TEXT = 'low > 1 and (low > 2 or low > 3) and low > 4';
-const root = readGroup(TEXT);
-const newItem = readCondition('low > 9');
+function createDraft(text: string): GroupDraft {
+  return createGroupDraft(readGroup(text));
+}
 
-test.each([
-  [
-    'inserting',
-    () => insertItem(root, [1, 1], newItem),
-    'low > 1 and (low > 2 or low > 9 or low > 3) and low > 4',
-  ],
-  ['appending', () => insertItem(root, [3], newItem), `${TEXT} and low > 9`],
-  ['replacing', () => replaceItem(root, [1], newItem), 'low > 1 and low > 9 and low > 4'],
-  ['removing', () => removeItem(root, [1, 0]), 'low > 1 and (low > 3) and low > 4'],
-  ['moving down', () => moveItem(root, [0], [2]), '(low > 2 or low > 3) and low > 4 and low > 1'],
-  [
-    'moving into a group',
-    () => moveItem(root, [0], [0, 2]),
-    '(low > 2 or low > 3 or low > 1) and low > 4',
-  ],
-  ['duplicating', () => duplicateItem(root, [0]), `low > 1 and ${TEXT}`],
-])('%s returns a new tree and leaves the old one unchanged', (_name, applyEdit, expected) => {
-  expect(formatConditionGroup(applyEdit())).toBe(expected);
-  expect(formatConditionGroup(root)).toBe(TEXT);
+function formatDraft({ op, items }: GroupDraft): string {
+  return items
+    .map((item) => (isGroupDraft(item) ? `(${formatDraft(item)})` : item.text))
+    .join(` ${op} `);
+}
+
+const ROOT_TEXT = 'open > 1 and (high > 2 or low > 3) and close > 4';
+const root = createDraft(ROOT_TEXT);
+
+test('an edit leaves its input unchanged', () => {
+  moveItem(root, [1, 0], [0]);
+  expect(formatDraft(root)).toBe(ROOT_TEXT);
 });
 
-test('untouched items keep their identity', () => {
-  expect(removeItem(root, [2]).items[1]).toBe(root.items[1]);
+test('an item can be appended to a nested group', () => {
+  expect(formatDraft(insertItem(root, [1, 2], { id: 0, text: 'doji' }))).toBe(
+    'open > 1 and (high > 2 or low > 3 or doji) and close > 4',
+  );
 });
 
-test('inserting at the same path undoes a removal', () => {
-  expect(insertItem(removeItem(root, [1, 0]), [1, 0], getItem(root, [1, 0]))).toEqual(root);
+test('an item can move between groups', () => {
+  expect(formatDraft(moveItem(root, [2], [1, 0]))).toBe(
+    'open > 1 and (close > 4 or high > 2 or low > 3)',
+  );
 });
 
-test.each([[[]], [[3]], [[-1]], [[0, 0]], [[7, 0]]])('removing at the path %j throws', (path) => {
+test('reordering keeps the ids', () => {
+  expect(moveItem(root, [0], [2]).items.map(({ id }) => id)).toEqual([1, 2, 0]);
+});
+
+test('a duplicate follows its original, with an id of its own', () => {
+  const { items } = duplicateItem(root, [0]);
+  expect(items.slice(0, 2)).toEqual([
+    { id: 0, text: 'open > 1' },
+    { id: 3, text: 'open > 1' },
+  ]);
+});
+
+test('a new group takes the other connective', () => {
+  expect(wrapItemInGroup(root, [0]).items[0]).toMatchObject({
+    op: 'or',
+    items: [{ text: 'open > 1' }],
+  });
+});
+
+test('removing the last row of a group removes the group', () => {
+  expect(formatDraft(removeItem(removeItem(root, [1, 0]), [1, 0]))).toBe('open > 1 and close > 4');
+});
+
+test('flattening keeps rows that do not parse', () => {
+  expect(formatDraft(flattenGroupDraft(setRowText(root, [1, 0], 'rsi <')))).toBe(
+    'open > 1 and rsi < and low > 3 and close > 4',
+  );
+});
+
+test.each([[[]], [[3]], [[0, 0]], [[-1]]])('the path %j is refused', (path) => {
   expect(() => removeItem(root, path)).toThrow(RangeError);
+});
+
+describe("setting a row's text", () => {
+  const pair = createDraft('open > 1 and close > 4');
+
+  test.each([
+    ['prints valid text in canonical form', 'rsi below 30', 'RSI(14) < 30 and close > 4'],
+    ['keeps invalid text as typed', 'rsi belo', 'rsi belo and close > 4'],
+    ['removes a blank row', '  ', 'close > 4'],
+    [
+      "splits on the group's own connective",
+      'low > 2 and high > 3',
+      'low > 2 and high > 3 and close > 4',
+    ],
+    ['nests on the other connective', 'low > 2 or high > 3', '(low > 2 or high > 3) and close > 4'],
+  ])('%s', (_title, text, expectedText) => {
+    expect(formatDraft(setRowText(pair, [0], text))).toBe(expectedText);
+  });
+
+  test('replaces the root if the row is its only item', () => {
+    expect(formatDraft(setRowText(createDraft('open > 1'), [0], 'low > 2 or high > 3'))).toBe(
+      'low > 2 or high > 3',
+    );
+  });
 });

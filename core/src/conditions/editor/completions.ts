@@ -1,7 +1,7 @@
 import type { IToken, TokenType } from 'chevrotain';
-import { once, takeRightWhile } from 'es-toolkit';
+import { once, takeRightWhile, union } from 'es-toolkit';
 
-import type { IndicatorDefinition } from '../../indicators';
+import { getIndicator, type IndicatorDefinition } from '../../indicators';
 import { compareTimeframes, OPERAND_TIMEFRAMES } from '../../market';
 import { WEEKDAY_NAMES } from '../calendar-constants';
 import { COMPARATORS } from '../condition-tree';
@@ -26,8 +26,8 @@ import {
 } from '../text/vocabulary';
 
 export interface SuggestionOptions extends ParseOptions {
-  /** Indicators that are not suggested. They still parse. */
-  hiddenKeys?: ReadonlySet<string>;
+  /** The operator's overrides, by indicator key. A hidden indicator still parses. */
+  listings?: Readonly<Partial<Record<string, { name: string; hidden: boolean }>>>;
 }
 
 export interface Completion {
@@ -116,7 +116,24 @@ function listInstruments({ instruments = WELL_KNOWN_INDICES }: ParseOptions): Co
   }));
 }
 
-function listOperands(tokens: IToken[], { hiddenKeys }: SuggestionOptions): Completion[] {
+function listIndicators({ listings }: SuggestionOptions): Completion[] {
+  return getIndicatorCompletions().flatMap((completion) => {
+    const { indicatorKey = '', detail, names } = completion;
+    const listing = listings?.[indicatorKey];
+    if (!listing) return [completion];
+    if (listing.hidden) return [];
+    const outputSuffix = detail.slice(getIndicator(indicatorKey).name.length);
+    return [
+      {
+        ...completion,
+        detail: listing.name + outputSuffix,
+        names: union(names, [listing.name + outputSuffix]),
+      },
+    ];
+  });
+}
+
+function listOperands(tokens: IToken[], options: SuggestionOptions): Completion[] {
   const comparedIndicator = isToken(tokens.at(-1), Tokens.AnyComparator)
     ? findQualifiedIndicator(tokens.slice(0, -1))
     : undefined;
@@ -129,10 +146,7 @@ function listOperands(tokens: IToken[], { hiddenKeys }: SuggestionOptions): Comp
     (!call.definition.acceptsSource ||
       call.argumentTokens.some((token) => isToken(token, Tokens.Comma)));
   if (expectsNumber) return [];
-  return [
-    ...getIndicatorCompletions().filter(({ indicatorKey = '' }) => !hiddenKeys?.has(indicatorKey)),
-    ...FUNCTIONS,
-  ];
+  return [...listIndicators(options), ...FUNCTIONS];
 }
 
 function listContinuations(tokens: IToken[]): Completion[] {

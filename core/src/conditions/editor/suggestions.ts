@@ -1,13 +1,13 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 
 import { MAX_TEXT_LENGTH } from '../limits';
 import { tokenize } from '../text/lexer';
 import type { TextRange } from '../text/text-error';
 import { isToken } from '../text/token-utils';
 import * as Tokens from '../text/tokens';
-import { foldName } from '../text/vocabulary';
 
 import { type Completion, listCompletions, type SuggestionOptions } from './completions';
+import { searchByName } from './name-search';
 
 /** `text` replaces the range from `start` to `end`. */
 export type Suggestion = Omit<Completion, 'names'> & TextRange;
@@ -36,28 +36,9 @@ function listQueryStarts(textBeforeCursor: string): number[] {
   return isInsideName ? wordStarts : [cursor];
 }
 
-/** Lower is better: the whole name, its start, then the start of a later word. */
-function rankMatch(query: string, { names }: Completion): number | undefined {
-  const matchingNames = names.filter((name) => foldName(name).includes(query));
-  if (matchingNames.some((name) => foldName(name) === query)) return 0;
-  if (matchingNames.some((name) => foldName(name).startsWith(query))) return 1;
-  const matchesLaterWord = matchingNames.some((name) =>
-    [...name.matchAll(/[ -]/g)].some(({ index }) =>
-      foldName(name.slice(index + 1)).startsWith(query),
-    ),
-  );
-  return matchesLaterWord ? 2 : undefined;
-}
-
 function filterCompletions(completions: Completion[], typedText: string): Completion[] {
-  const query = foldName(typedText.replace(QUOTES, ''));
-  const matches = completions.flatMap((completion) => {
-    const rank = rankMatch(query, completion);
-    return rank === undefined ? [] : [{ completion, rank }];
-  });
-  return sortBy(matches, ['rank'])
-    .slice(0, MAX_SUGGESTIONS)
-    .map(({ completion }) => completion);
+  const matches = searchByName(completions, typedText.replace(QUOTES, ''), ({ names }) => names);
+  return matches.slice(0, MAX_SUGGESTIONS);
 }
 
 function createSuggestion(
@@ -104,4 +85,14 @@ export function applySuggestion(text: string, suggestion: Suggestion): TextEdit 
   const head = before + getSeparator(before, suggestion.text) + suggestion.text;
   const headWithSeparator = head + getSeparator(head, after);
   return { text: headWithSeparator + after, cursor: headWithSeparator.length };
+}
+
+/** Puts the cursor after `replacement`. */
+export function replaceRange(
+  text: string,
+  { start, end }: TextRange,
+  replacement: string,
+): TextEdit {
+  const head = text.slice(0, start) + replacement;
+  return { text: head + text.slice(end), cursor: head.length };
 }

@@ -96,6 +96,7 @@ function explainUnsupportedToken(
   if (/^(prev|previous|last)$/i.test(token.image)) {
     return 'Write close[1] for the previous bar, or PrevDayClose for the previous day';
   }
+  if (token.image === '?') return 'Enter the missing number';
   if (token.image === '[') return `${LIMIT_MESSAGES.offset}, like close[1]`;
   if (/^["“”'‘’]$/.test(token.image)) return 'Add the closing quote';
   if (isToken(previousToken, Tokens.Percentage) && isToken(token, Tokens.AnyComparator)) {

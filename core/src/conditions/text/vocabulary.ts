@@ -9,7 +9,7 @@ import {
 
 const IGNORED_CHARACTERS = /[\s_'’]/g;
 
-const POPULAR_KEYS = [
+export const POPULAR_INDICATOR_KEYS: readonly string[] = [
   'close',
   'rsi',
   'ema',
@@ -100,7 +100,7 @@ export function listIndicatorNames(definition: IndicatorDefinition): string[] {
 
 /** The order breaks ties between suggestions. */
 export function listIndicatorsByPopularity(): IndicatorDefinition[] {
-  return union(POPULAR_KEYS.map(getIndicator), INDICATORS);
+  return union(POPULAR_INDICATOR_KEYS.map(getIndicator), INDICATORS);
 }
 
 export function listOutputNames({ field, label }: IndicatorOutput): string[] {

@@ -1,0 +1,2 @@
+export { useOpenBuilderWith } from './hooks/useOpenBuilderWith';
+export { BuilderScreen } from './screens/BuilderScreen';
