@@ -1,10 +1,10 @@
-import { difference, round, zip } from 'es-toolkit';
+import { difference, intersection, round, zip } from 'es-toolkit';
 import type { TFunction } from 'i18next';
 
 import type { BacktestRequest } from '@candlewright/core/backtests';
 import { formatConditionGroup } from '@candlewright/core/conditions';
 import { formatCount, formatInstrumentId } from '@candlewright/core/format';
-import { isIntraday } from '@candlewright/core/market';
+import { type InstrumentId, isIntraday } from '@candlewright/core/market';
 
 import { formatDateRange, formatWholeRupees } from './result-format';
 
@@ -16,7 +16,11 @@ export interface SettingChange {
   second: string;
 }
 
-/** Lists only the instruments that `otherRun` lacks, so that a long list shows just its change. */
+function formatInstrumentIds(instrumentIds: readonly InstrumentId[]): string {
+  return instrumentIds.map(formatInstrumentId).join(', ');
+}
+
+/** Instruments are described relative to `otherRun`, so that a long list shows just its change. */
 function describeSettings(
   run: ComparedRun,
   otherRun: ComparedRun,
@@ -24,6 +28,7 @@ function describeSettings(
 ): { label: string; text: string }[] {
   const { rules } = run;
   const { sizing, exit, trailingSlPct, maxEntriesPerDay, dailyLossLimit } = rules;
+  const otherInstruments = otherRun.rules.instruments;
   const hasWindow = isIntraday(rules.timeframe);
   const formatFlag = (isOn: boolean): string => t(isOn ? 'settings.on' : 'settings.off');
   const texts = [
@@ -41,10 +46,8 @@ function describeSettings(
     ['dynamicContracts', formatFlag(rules.dynamicContracts)],
     ['maxEntriesPerDay', maxEntriesPerDay && formatCount(maxEntriesPerDay)],
     ['dailyLossLimit', dailyLossLimit && formatWholeRupees(dailyLossLimit)],
-    [
-      'ownInstruments',
-      difference(rules.instruments, otherRun.rules.instruments).map(formatInstrumentId).join(', '),
-    ],
+    ['ownInstruments', formatInstrumentIds(difference(rules.instruments, otherInstruments))],
+    ['instrumentOrder', formatInstrumentIds(intersection(rules.instruments, otherInstruments))],
     ['dates', formatDateRange(run)],
     ['capital', formatWholeRupees(run.capital)],
     ['slippage', `${run.slippagePct}%`],

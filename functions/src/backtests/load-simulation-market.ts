@@ -1,4 +1,4 @@
-import { getMarketSchedule } from '@candlewright/core/calendar';
+import { getMarketSchedule, type MarketSchedule } from '@candlewright/core/calendar';
 import { CallError } from '@candlewright/core/calls';
 import { listConditions, listIndicatorRefs } from '@candlewright/core/conditions';
 import { formatInstrumentId } from '@candlewright/core/format';
@@ -73,10 +73,10 @@ export async function loadSimulationMarket(
   span: SimulationSpan,
   { signal, reportProgress }: MarketLoadOptions = {},
 ): Promise<LoadedMarket> {
-  const calendars = await loadCalendars(db);
-  const requests = planCandleRequests(span, (id) =>
-    getMarketSchedule(calendars, parseInstrumentId(id)),
-  );
+  const [calendars, master] = await Promise.all([loadCalendars(db), feed.loadInstruments()]);
+  const getSchedule = (id: InstrumentId): MarketSchedule =>
+    getMarketSchedule(calendars, master.findInstrument(id) ?? parseInstrumentId(id));
+  const requests = planCandleRequests(span, getSchedule);
   const results = await feed.loadCandleBatch(requests, {
     priority: 'background',
     // Measured from `endTime`, so that a resumed or repeated load fetches nothing again.
@@ -105,8 +105,7 @@ export async function loadSimulationMarket(
   );
   const market: SimulationMarket = {
     asOf: Math.min(span.endTime, ...loadedResults.map(({ asOf }) => asOf)),
-    getSchedule: (id) =>
-      getMarketSchedule(calendars, histories.get(id)?.contract ?? parseInstrumentId(id)),
+    getSchedule,
     getCandles: (id, timeframe) => histories.get(id)?.candlesByTimeframe.get(timeframe),
     getContract: (id) => histories.get(id)?.contract,
     getExpiryRecord: (id) => histories.get(id)?.expiryRecord,

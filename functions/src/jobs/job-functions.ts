@@ -1,5 +1,6 @@
 import { cancelJobCall, jobSchema, retryJobCall } from '@candlewright/core/jobs';
 import { onDocumentCreated } from 'firebase-functions/firestore';
+import * as logger from 'firebase-functions/logger';
 import { onSchedule } from 'firebase-functions/scheduler';
 import pMap from 'p-map';
 
@@ -32,11 +33,19 @@ export function createJobFunctions(
     return definition;
   }
 
+  async function handleTrigger(definition: JobDefinition, jobId: string): Promise<void> {
+    await processJob(context, definition, jobId);
+    const peakMemoryMiB = Math.round(process.resourceUsage().maxRSS / 1024);
+    logger.info(
+      `Processed ${definition.collection}/${jobId}; instance peak memory ${peakMemoryMiB} MiB`,
+    );
+  }
+
   const triggerEntries = definitions.map((definition) => [
     definition.triggerName,
     onDocumentCreated(
       { ...HEAVY_FUNCTION_OPTIONS, document: `${definition.collection}/{jobId}` },
-      ({ params }) => processJob(context, definition, params.jobId),
+      ({ params }) => handleTrigger(definition, params.jobId),
     ),
   ]);
 
@@ -48,7 +57,7 @@ export function createJobFunctions(
         ...HEAVY_FUNCTION_OPTIONS,
         document: `{collection}/{jobId}/${ATTEMPTS_COLLECTION}/{attempt}`,
       },
-      ({ params }) => processJob(context, getDefinition(params.collection), params.jobId),
+      ({ params }) => handleTrigger(getDefinition(params.collection), params.jobId),
     ),
 
     cancelJob: createCallable(cancelJobCall, async ({ userId }, { collection, jobId }) => {

@@ -1,6 +1,7 @@
 import { CallError } from '@candlewright/core/calls';
 import { isJobPending, type Job, jobSchema } from '@candlewright/core/jobs';
-import type { DocumentData, DocumentReference } from 'firebase-admin/firestore';
+import { DAY_MS } from '@candlewright/core/market';
+import { type DocumentData, type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import { createCountedJob, refundCountedJob } from '../plans';
 import { type ServerContext, updateAtomically } from '../platform';
@@ -90,9 +91,11 @@ export function createRequeueUpdate(
     return createFailureUpdate(context, definition, job, error);
   }
   const attempt = job.attempt + 1;
+  const expireAt = Timestamp.fromMillis(context.clock.now() + DAY_MS);
   const attempts = getJobReference(context, definition, job.id).collection(ATTEMPTS_COLLECTION);
   return {
     fields: { status: 'queued', attempt },
-    addWrites: (batch) => batch.create(attempts.doc(String(attempt)), { userId: job.userId }),
+    addWrites: (batch) =>
+      batch.create(attempts.doc(String(attempt)), { userId: job.userId, expireAt }),
   };
 }
