@@ -1,5 +1,6 @@
 export { DayChange } from './components/DayChange';
 export { FeedLabel } from './components/FeedLabel';
+export { InstrumentList } from './components/InstrumentList';
 export { InstrumentPickerSheet } from './components/InstrumentPickerSheet';
 export { InstrumentSearchSheet } from './components/InstrumentSearchSheet';
 export { useBaskets } from './hooks/useBaskets';
