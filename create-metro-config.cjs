@@ -4,7 +4,7 @@ const { escapeRegExp } = require('es-toolkit');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
-const GENERATED_DIRECTORIES = ['dev/.cache', 'dist', 'functions/dist', 'test-results'];
+const GENERATED_DIRECTORIES = ['dev/cache', 'dist', 'functions/dist', 'test-results'];
 
 /** Both entry points bundle with this config, each from its own `projectRoot`. */
 module.exports = function createMetroConfig(projectRoot) {

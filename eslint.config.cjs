@@ -52,7 +52,7 @@ const featureBoundaries = FEATURES.map((feature, index) =>
 );
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '**/.expo/', '**/.cache/', 'test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'dev/cache/', 'test-results/']),
   expoConfig,
   {
     settings: { 'import/internal-regex': '^@/' },

@@ -29,6 +29,7 @@ function createNodeProject(displayName, roots) {
     displayName,
     roots,
     testEnvironment: 'node',
+    modulePathIgnorePatterns: ['<rootDir>/dev/cache', '<rootDir>/functions/dist'],
     testMatch: ['**/*.test.ts'],
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
     transformIgnorePatterns: createIgnorePatterns(ESM_ONLY_PACKAGES),

@@ -39,6 +39,7 @@ export async function buildFunctions({
     platform: 'node',
     target: 'node20',
     external: [...RUNTIME_PACKAGES],
+    sourcemap: true,
     logLevel: 'error',
     define,
   });

@@ -25,6 +25,7 @@ interface BottomSheetProps extends PropsWithChildren {
   onClose: () => void;
   /** Focus an input here: on Android, `autoFocus` in a modal does not raise the keyboard. */
   onOpened?: () => void;
+  headerActions?: ReactNode;
   footer?: ReactNode;
   /** Set to false for a full-height sheet whose content is a list that scrolls by itself. */
   isScrollable?: boolean;
@@ -36,6 +37,7 @@ export function BottomSheet({
   title,
   onClose,
   onOpened,
+  headerActions,
   footer,
   isScrollable = true,
   children,
@@ -64,6 +66,7 @@ export function BottomSheet({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + 24 }]}
       >
         <ThemeScope
@@ -76,6 +79,7 @@ export function BottomSheet({
             <AppText role="heading" variant="heading" className="flex-1">
               {title}
             </AppText>
+            {headerActions}
             <IconAction icon="close" tone="muted" label={t('actions.close')} onPress={onClose} />
           </View>
           {isScrollable ? (

@@ -31,7 +31,11 @@ export function ScreenFrame({
     paddingBottom: headerProps.headerKind === 'tab' ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-safeAreaPadding.paddingBottom}
+      style={{ flex: 1 }}
+    >
       <View className="flex-1 bg-page" style={safeAreaPadding}>
         <StatusStrips />
         <View className="w-full max-w-2xl flex-1 self-center">
