@@ -6,7 +6,7 @@ import { allocateSignals, combineSignals } from './signals';
 const EQUALITY_TOLERANCE = 1e-9;
 
 /** Returns whether two values are equal within 1e-9 relative. False if either is missing. */
-function isNearlyEqual(left: number, right: number): boolean {
+export function isNearlyEqual(left: number, right: number): boolean {
   return Math.abs(left - right) <= EQUALITY_TOLERANCE * Math.abs(left + right) * 0.5;
 }
 

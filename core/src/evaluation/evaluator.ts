@@ -1,6 +1,7 @@
 import {
   type Condition,
   type ConditionGroup,
+  type ConditionItem,
   isConditionGroup,
   listConditions,
 } from '../conditions';
@@ -13,10 +14,10 @@ import {
   type EvaluationContext,
   getOrCompute,
 } from './chart';
-import { compareSeries } from './comparison';
+import { compareSeries, filterSignals } from './comparison';
 import { type ConditionSnapshot } from './condition-snapshot';
 import { evaluateOperand } from './evaluate-operand';
-import { getIndexMask, type Series } from './series';
+import { getValue, type Series } from './series';
 import { allocateSignals, combineSignals, countSignals } from './signals';
 
 /** Holds one instrument's memoised series, so release it when that instrument is done. */
@@ -76,13 +77,20 @@ function createInstrumentEvaluation(chart: Chart, getChart: ChartLookup): Instru
     return getOrCompute(resultsByGroup, group, () => listConditions(group).map(evaluateCondition));
   }
 
+  function computeItemSignals(item: ConditionItem): Uint8Array {
+    return isConditionGroup(item) ? computeSignals(item) : evaluateCondition(item).signals;
+  }
+
   function computeSignals({ op, items }: ConditionGroup): Uint8Array {
     if (items.length === 0) return allocateSignals(barCount);
-    return items
-      .map((item) =>
-        isConditionGroup(item) ? computeSignals(item) : evaluateCondition(item).signals,
-      )
-      .reduce((left, right) => combineSignals(op, left, right));
+    return items.slice(1).reduce((signals, item) => {
+      if (op === 'or' || isConditionGroup(item)) {
+        return combineSignals(op, signals, computeItemSignals(item));
+      }
+      const left = evaluateOperand(item.left, chart, getChart);
+      const right = evaluateOperand(item.right, chart, getChart);
+      return filterSignals(signals, item.comparator, left, right);
+    }, computeItemSignals(items[0]));
   }
 
   return {
@@ -100,6 +108,6 @@ function createInstrumentEvaluation(chart: Chart, getChart: ChartLookup): Instru
 }
 
 function getValueOrNull(series: Series, barIndex: number): number | null {
-  const value = series[barIndex & getIndexMask(series)];
+  const value = getValue(series, barIndex);
   return Number.isFinite(value) ? value : null;
 }

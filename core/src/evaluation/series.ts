@@ -13,6 +13,10 @@ export function getIndexMask(series: Series): number {
   return isConstant(series) ? 0 : ~0;
 }
 
+export function getValue(series: Series, barIndex: number): number {
+  return series[barIndex & getIndexMask(series)];
+}
+
 /** Returns `series` with one element for each bar, also if it is a constant. */
 export function broadcastSeries(series: Series, barCount: number): Series {
   return series.length === barCount ? series : new Float64Array(barCount).fill(series[0]);

@@ -1,6 +1,6 @@
 import { type ConditionGroup } from '../conditions';
 
-const BARS_PER_WORD = Int32Array.BYTES_PER_ELEMENT;
+export const BARS_PER_WORD = Int32Array.BYTES_PER_ELEMENT;
 
 /** Returns one zero byte for each bar, in a buffer that is padded to whole 32-bit words. */
 export function allocateSignals(barCount: number): Uint8Array {
