@@ -14,9 +14,10 @@ import {
   type EvaluationContext,
   getOrCompute,
 } from './chart';
-import { compareSeries, filterSignals } from './comparison';
+import { compareSeries } from './comparison';
 import { type ConditionSnapshot } from './condition-snapshot';
 import { evaluateOperand } from './evaluate-operand';
+import { filterSignals } from './filter-signals';
 import { getValue, type Series } from './series';
 import { allocateSignals, combineSignals, countSignals } from './signals';
 
