@@ -23,7 +23,7 @@ export interface CatalogueEntry extends StrategyText {
   category: string;
 }
 
-function parseConditionText(text: string, timeframe: Timeframe): ConditionGroup {
+export function parseConditionText(text: string, timeframe: Timeframe): ConditionGroup {
   const result = parseConditionGroup(text, { timeframe });
   if (!result.success) throw new Error(`Invalid condition "${text}": ${result.error.message}`);
   return result.data;

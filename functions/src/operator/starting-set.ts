@@ -1,12 +1,14 @@
 import { exchangeCalendarSchema } from '@candlewright/core/calendar';
 import { indicatorListingSchema } from '@candlewright/core/catalogue';
 import { INDICATORS } from '@candlewright/core/indicators';
+import { scannerSchema } from '@candlewright/core/scanners';
 import { COLLECTIONS } from '@candlewright/core/storage';
 import { strategySchema } from '@candlewright/core/strategies';
 import type { z } from 'zod';
 
 import { STARTING_CALENDARS } from '../../../firebase/calendar';
 import { buildCatalogueStrategy, STARTING_CATALOGUE } from '../../../firebase/catalogue';
+import { buildCatalogueScanner, STARTING_SCANNERS } from '../../../firebase/scanners';
 
 /** A collection that the operator maintains in the console, and the entries that it starts with. */
 export interface OperatorCollection {
@@ -28,6 +30,16 @@ export const STARTING_SET: readonly OperatorCollection[] = [
     entries: STARTING_CATALOGUE.map((entry) => ({
       id: entry.id,
       buildDocument: (now) => buildCatalogueStrategy(entry, now),
+    })),
+  },
+  {
+    name: COLLECTIONS.scanners,
+    schema: scannerSchema,
+    idField: 'id',
+    hasUserDocuments: true,
+    entries: STARTING_SCANNERS.map((entry) => ({
+      id: entry.id,
+      buildDocument: (now) => buildCatalogueScanner(entry, now),
     })),
   },
   {
