@@ -7,6 +7,7 @@ import { createMarketDataFunctions } from './market-data';
 import { createOrderFunctions } from './orders';
 import type { ServerContext } from './platform';
 import { createPortfolioFunctions } from './portfolio';
+import { createScanFunctions, SCAN_JOB } from './scans';
 import { createTechnicalsFunctions } from './technicals';
 
 /** Returns every Cloud Function by its deployed name. Both entry points export this. */
@@ -20,6 +21,7 @@ export function createFunctions(context: ServerContext): Record<string, unknown>
     ...createPortfolioFunctions(context),
     ...createBacktestFunctions(context),
     ...createDeploymentFunctions(context),
-    ...createJobFunctions(context, [BACKTEST_JOB]),
+    ...createScanFunctions(context),
+    ...createJobFunctions(context, [BACKTEST_JOB, SCAN_JOB]),
   };
 }

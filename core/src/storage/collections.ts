@@ -29,6 +29,7 @@ export const COLLECTIONS = {
   brokerLinkAttempts: 'brokerLinkAttempts',
   candleSeries: 'candleSeries',
   instrumentMasters: 'instrumentMasters',
+  stockIsins: 'stockIsins',
   contractExpiries: 'contractExpiries',
   rateLimits: 'rateLimits',
   pushTokens: 'pushTokens',

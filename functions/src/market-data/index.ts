@@ -1,9 +1,15 @@
-export type { CandleRequest, CandleResult, LoadedCandles } from './candle-requests';
+export type {
+  CandleBatchOptions,
+  CandleRequest,
+  CandleResult,
+  LoadedCandles,
+} from './candle-requests';
 export { toCandleRows } from './candle-rows';
 export { type ContractExpiries, readContractExpiries } from './contract-expiries';
 export { type Feed, openFeed } from './feed';
 export { type InstrumentMaster, toInstrument } from './instrument-master';
 export { loadInstrumentMaster } from './instrument-master-store';
+export type { QuoteBatch } from './load-quotes';
 export { createMarketDataFunctions } from './market-data-functions';
-export { loadCalendars, readBasket } from './operator-data';
+export { getStockIsinsReference, loadCalendars, readBasket } from './operator-data';
 export { getLastSettledDate } from './quoted-day-candles';

@@ -21,6 +21,7 @@ import type { ServerContext } from '../platform';
 
 import { recordContractExpiries } from './contract-expiries';
 import { createInstrumentMaster, type InstrumentMaster } from './instrument-master';
+import { readStockIsins } from './operator-data';
 
 /** Both brokers have published the day's master by this time. */
 const PUBLICATION_OFFSET_MS = parseTimeOfDay('08:00') * MINUTE_MS;
@@ -65,9 +66,7 @@ export async function loadInstrumentMaster(
   const entry = {
     version,
     expiresAt: Infinity,
-    master: loadMasterRows(context, broker, date).then((rows) =>
-      createInstrumentMaster(context.clock, { broker, ...rows }),
-    ),
+    master: buildMaster(context, broker, date),
   };
   cacheByDatabase.set(context.db, cache.set(broker, entry));
   try {
@@ -78,6 +77,23 @@ export async function loadInstrumentMaster(
     entry.expiresAt = -Infinity;
     throw error;
   }
+}
+
+/** Kite's master has no ISINs, and only an ISIN identifies a holding that is reported under BSE. */
+async function buildMaster(
+  context: ServerContext,
+  broker: BrokerId,
+  date: ExchangeDate,
+): Promise<InstrumentMaster> {
+  const [rows, isins] = await Promise.all([
+    loadMasterRows(context, broker, date),
+    readStockIsins(context.db),
+  ]);
+  const instruments = rows.instruments.map((instrument) => ({
+    ...instrument,
+    isin: instrument.isin ?? isins.get(instrument.id),
+  }));
+  return createInstrumentMaster(context.clock, { broker, date: rows.date, instruments });
 }
 
 async function loadMasterRows(

@@ -7,9 +7,11 @@ import type { InstrumentId } from '@candlewright/core/market';
 import { type Basket, basketSchema } from '@candlewright/core/market-data';
 import { COLLECTIONS } from '@candlewright/core/storage';
 import { mapValues } from 'es-toolkit';
-import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
+
+const stockIsinsSchema = z.object({ isins: z.record(z.string(), z.string()) });
 
 /** The operator edits these documents in the console, so a malformed one is logged, not thrown. */
 function parseOperatorDocument<Value>(
@@ -47,4 +49,14 @@ export async function readSectorNames(db: Firestore): Promise<Map<InstrumentId, 
   return new Map(
     sectors.flatMap(({ name, instruments }) => instruments.map((id) => [id, name] as const)),
   );
+}
+
+export function getStockIsinsReference(db: Firestore): DocumentReference {
+  return db.collection(COLLECTIONS.stockIsins).doc('NSE');
+}
+
+/** Returns the ISINs that the operator has imported from NSE's index lists. */
+export async function readStockIsins(db: Firestore): Promise<Map<InstrumentId, string>> {
+  const stored = parseOperatorDocument(stockIsinsSchema, await getStockIsinsReference(db).get());
+  return new Map(Object.entries(stored?.isins ?? {}));
 }

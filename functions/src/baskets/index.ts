@@ -1,0 +1,3 @@
+export { importIndexLists } from './import-index-lists';
+export { createBasket, isScannable } from './plan-basket-changes';
+export { readIndexList } from './read-index-list';
