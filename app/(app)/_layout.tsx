@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { AccountListeners } from '@/features/account';
 import { SignedInNavigator } from '@/features/auth';
 import { SignalListener } from '@/features/deployments';
+import { LiveScanListener } from '@/features/scanners';
 
 export { CrashScreen as ErrorBoundary } from '@/shared/components/layout/CrashScreen';
 
@@ -11,6 +12,7 @@ export default function SignedInLayout(): ReactNode {
     <SignedInNavigator>
       <AccountListeners />
       <SignalListener />
+      <LiveScanListener />
     </SignedInNavigator>
   );
 }

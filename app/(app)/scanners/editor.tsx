@@ -1,0 +1,1 @@
+export { ScannerEditorScreen as default } from '@/features/scanners';
