@@ -1,4 +1,5 @@
-import { useColorScheme } from 'react-native';
+import { Appearance } from 'react-native';
+import { create } from 'zustand';
 
 import { useAppearanceStore } from '../stores/appearance.store';
 
@@ -8,8 +9,12 @@ export type ThemeName = keyof typeof tokens.colors;
 export type Palette = (typeof tokens.colors)[ThemeName];
 export type ColorName = keyof Palette;
 
+// One subscription for the app, so that every component changes theme in the same render.
+const useSystemAppearance = create(() => ({ colorScheme: Appearance.getColorScheme() }));
+Appearance.addChangeListener(({ colorScheme }) => useSystemAppearance.setState({ colorScheme }));
+
 export function useThemeName(): ThemeName {
-  const systemScheme = useColorScheme();
+  const systemScheme = useSystemAppearance((state) => state.colorScheme);
   const preference = useAppearanceStore((state) => state.themePreference);
   if (preference !== 'system') return preference;
   return systemScheme === 'light' ? 'light' : 'dark';
