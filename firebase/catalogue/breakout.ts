@@ -5,7 +5,7 @@ export const BREAKOUT_STRATEGIES: readonly StrategyText[] = [
   {
     id: 'twenty-day-high',
     name: '20-day high breakout',
-    idea: 'A close above the last month’s high shows that buyers have won the range, and may start a new move.',
+    idea: 'A close above the high of the last 20 days shows that buyers are winning, and may start a move.',
     failsWhen:
       'In a sideways market, the price pokes above the range and falls back, so you keep buying near the top.',
     instruments: LARGE_CAPS,

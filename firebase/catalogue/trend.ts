@@ -5,7 +5,7 @@ export const TREND_STRATEGIES: readonly StrategyText[] = [
   {
     id: 'ema-crossover',
     name: 'EMA 20/50 crossover',
-    idea: 'This holds a stock while its fast average is above its slow one. A few long trends pay for many small losses.',
+    idea: 'This buys when the fast average rises over the slow one. A few long trends must pay for many losses.',
     failsWhen:
       'In a sideways market, the averages cross back and forth, and each crossing costs a small loss.',
     instruments: LARGE_CAPS,

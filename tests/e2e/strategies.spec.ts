@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { deployStrategyCall } from '@candlewright/core/deployments';
 
+import type { StackUser } from '../../dev/seed/stack-user';
 import { storeStrategy } from '../../dev/seed/store-strategy';
 import { getStackContext } from '../../dev/stack/stack-context';
 
@@ -18,6 +19,20 @@ async function selectSegment(page: Page, name: 'Discover' | 'Mine') {
 
 async function readDocument(path: string) {
   return (await getStackContext().db.doc(path).get()).data();
+}
+
+async function storeDeployedStrategy(user: StackUser) {
+  const { id: strategyId } = await storeStrategy(getStackContext(), user.userId, {
+    name: 'Old idea',
+  });
+  const deploymentId = randomUUID();
+  await user.call(deployStrategyCall, {
+    deploymentId,
+    strategyId,
+    mode: 'paper',
+    capital: 100_000,
+  });
+  return { strategyId, deploymentId };
 }
 
 test(
@@ -93,16 +108,7 @@ test('deleting a deployed strategy warns first, and stops its deployment', async
   page,
   user,
 }) => {
-  const { id: strategyId } = await storeStrategy(getStackContext(), user.userId, {
-    name: 'Old idea',
-  });
-  const deploymentId = randomUUID();
-  await user.call(deployStrategyCall, {
-    deploymentId,
-    strategyId,
-    mode: 'paper',
-    capital: 100_000,
-  });
+  const { deploymentId } = await storeDeployedStrategy(user);
   await signIn(page, user, '/strategies');
   await selectSegment(page, 'Mine');
   await getButton(page, /^Old idea/).click();
@@ -114,4 +120,13 @@ test('deleting a deployed strategy warns first, and stops its deployment', async
 
   await expect(getVisibleText(page, 'No strategies yet')).toBeVisible();
   expect(await readDocument(`deployments/${deploymentId}`)).toMatchObject({ state: 'stopped' });
+});
+
+test('a deployment is marked once its strategy has other rules', async ({ page, user }) => {
+  const { strategyId } = await storeDeployedStrategy(user);
+  await signIn(page, user, `/strategies/${strategyId}`);
+  await expect(getButton(page, /^Paper deployment/)).toContainText('Since');
+
+  await getStackContext().db.doc(`strategies/${strategyId}`).update({ stopLossPct: 3 });
+  await expect(getButton(page, /^Paper deployment/)).toContainText('Still uses the earlier rules');
 });

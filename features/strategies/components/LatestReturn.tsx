@@ -1,4 +1,3 @@
-import { isEqual } from 'es-toolkit';
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,9 +6,9 @@ import { View } from 'react-native';
 import { AppIcon, AppText, getSignTone, Panel, type Tone } from '@/shared/components';
 import type { LatestBacktest } from '@candlewright/core/backtests';
 import { formatCount, formatDate, formatPercent } from '@candlewright/core/format';
-import { type StrategyRules, strategyRulesSchema } from '@candlewright/core/strategies';
+import type { StrategyRules } from '@candlewright/core/strategies';
 
-const RULE_FIELDS = strategyRulesSchema.keyof().options;
+import { haveSameRules } from '../services/have-same-rules';
 
 interface LatestReturnProps {
   /** The strategy's current rules. */
@@ -26,8 +25,7 @@ interface ReturnDisplay {
 function useReturnDisplay({ rules, backtest }: LatestReturnProps): ReturnDisplay {
   const { t } = useTranslation('strategies');
   const { netReturnPct, tradeCount } = backtest;
-  // `revision` is no guide: a rename increments it, and an edit in the console does not.
-  const isOutdated = RULE_FIELDS.some((field) => !isEqual(rules[field], backtest.rules[field]));
+  const isOutdated = !haveSameRules(rules, backtest.rules);
   if (tradeCount === 0) return { text: t('lastBacktest.noTrades'), tone: 'muted', isOutdated };
   return {
     text: formatPercent(netReturnPct, { signed: true }),

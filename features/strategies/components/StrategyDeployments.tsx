@@ -5,23 +5,30 @@ import { useTranslation } from 'react-i18next';
 import { useStrategyDeployments } from '@/features/deployments';
 import { ListRow, Panel, StatusPill } from '@/shared/components';
 import { formatDate } from '@candlewright/core/format';
+import type { Strategy } from '@candlewright/core/strategies';
+
+import { haveSameRules } from '../services/have-same-rules';
 
 /** Links to the strategy's deployments that have not ended. Renders nothing if there are none. */
-export function StrategyDeployments({ strategyId }: { strategyId: string }): ReactNode {
-  const { t } = useTranslation('strategies');
+export function StrategyDeployments({ strategy }: { strategy: Strategy }): ReactNode {
+  const { t } = useTranslation(['strategies', 'deployments']);
   const router = useRouter();
-  const deployments = useStrategyDeployments(strategyId).data ?? [];
+  const deployments = useStrategyDeployments(strategy.id).data ?? [];
   if (deployments.length === 0) return null;
   return (
     <Panel className="gap-0 py-2">
-      {deployments.map(({ id, mode, state, startedAt }) => (
+      {deployments.map(({ id, mode, state, rules, startedAt }) => (
         <ListRow
           key={id}
           title={t(`deployments.mode.${mode}`)}
-          subtitle={t('deployments.since', { date: formatDate(startedAt) })}
+          subtitle={
+            haveSameRules(strategy, rules)
+              ? t('deployments.since', { date: formatDate(startedAt) })
+              : t('deployments.earlierRules')
+          }
           trailing={
             <StatusPill
-              label={t(`deployments.state.${state}`)}
+              label={t(`deployments:states.${state}`)}
               tone={state === 'active' ? 'gain' : 'muted'}
             />
           }

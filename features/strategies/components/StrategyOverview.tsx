@@ -30,7 +30,7 @@ export function StrategyOverview({ strategy, onCopy }: StrategyOverviewProps): R
         {strategy.idea ? <AppText tone="muted">{strategy.idea}</AppText> : null}
       </View>
       {latestBacktest && <LatestReturnPanel rules={strategy} backtest={latestBacktest} />}
-      <StrategyDeployments strategyId={strategy.id} />
+      <StrategyDeployments strategy={strategy} />
       <Panel title={t('detail.rules')}>
         <RulesSummary rules={strategy} />
         {holdsStockShortOvernight(strategy) && <Notice message={t('detail.overnightShort')} />}
