@@ -1,9 +1,8 @@
 import { type BrokerOrder, isFinalOrderStatus } from '../brokers';
 import { formatInstrumentId } from '../format';
-import { DAY_MS, getDayStart } from '../market';
 
 import { type BrokerAccount, buildOrderId, getOrderState, type Order } from './order';
-import { appendEvent, readBrokerFields } from './order-transitions';
+import { appendEvent, getDayEnd, readBrokerFields } from './order-transitions';
 import type { OrderTerms, Ticket } from './ticket';
 
 type OrderDraft = OrderTerms & Pick<Ticket, 'key' | 'instrumentId' | 'signalId'>;
@@ -12,10 +11,6 @@ interface OrderRouting {
   account: BrokerAccount;
   /** For an after-market order, the open at which it goes to the exchange; otherwise null. */
   opensAt: number | null;
-}
-
-function getDayEnd(time: number): number {
-  return getDayStart(time) + DAY_MS;
 }
 
 function createSubmittedOrder(userId: string, draft: OrderDraft, now: number): Order {

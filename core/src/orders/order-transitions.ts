@@ -1,7 +1,7 @@
 import { isEqual, pick } from 'es-toolkit';
 
 import { type BrokerOrder, isFinalOrderStatus } from '../brokers';
-import { getDayNumber, MINUTE_MS } from '../market';
+import { DAY_MS, getDayNumber, getDayStart, MINUTE_MS } from '../market';
 
 import { getOrderState, type Order, type OrderEvent } from './order';
 
@@ -24,6 +24,10 @@ type BrokerFields = Pick<
   | 'reason'
   | 'needsAuthorisation'
 >;
+
+export function getDayEnd(time: number): number {
+  return getDayStart(time) + DAY_MS;
+}
 
 export function readBrokerFields(brokerOrder: BrokerOrder): BrokerFields {
   return {
@@ -87,7 +91,11 @@ function isStaleSnapshot(order: Order, snapshot: BrokerOrder, readAt: number): b
  * changes. `notPlaced` and `unresolved` are our own conclusions, so a row overrides them.
  */
 export function applyBrokerSnapshot(order: Order, snapshot: BrokerOrder, readAt: number): Order {
-  const fields = readBrokerFields(snapshot);
+  // An order can outlive its expected day, as on a holiday that the calendar lacks.
+  const bookEndsAt = isFinalOrderStatus(snapshot.status)
+    ? order.bookEndsAt
+    : Math.max(order.bookEndsAt, getDayEnd(readAt));
+  const fields = { ...readBrokerFields(snapshot), bookEndsAt };
   const isUnchanged = isEqual({ ...order, ...fields }, order);
   if (isUnchanged || isStaleSnapshot(order, snapshot, readAt)) return order;
   return applyChanges(order, { ...fields, bookReadAt: readAt }, readAt);

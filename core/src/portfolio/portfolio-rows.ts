@@ -9,6 +9,7 @@ import {
 import { formatInstrumentId } from '../format';
 import {
   addExchangeDays,
+  type ExchangeDate,
   getDayStart,
   type InstrumentId,
   parseInstrumentId,
@@ -32,6 +33,8 @@ export interface PortfolioRow {
   /** Negative when short. */
   qty: number;
   unsettledQty: number;
+  /** What active orders are already closing. */
+  exitingQty: number;
   avgPrice: number | null;
   lastPrice: number | null;
   pnl: number | null;
@@ -66,6 +69,7 @@ export function buildPositionRows({ positions }: Portfolio, quotes: LastPrices):
       product,
       qty: quantity,
       unsettledQty: 0,
+      exitingQty: position.exit ? Math.abs(quantity) - position.exit.qty : 0,
       avgPrice: position.averagePrice,
       lastPrice: quotedPrice ?? position.lastPrice,
       pnl: quotedPrice === undefined ? position.pnl : calculatePositionPnl(position, quotedPrice),
@@ -90,6 +94,7 @@ export function buildHoldingRows({ holdings }: Portfolio, quotes: LastPrices): P
         product: null,
         qty: holding.quantity,
         unsettledQty: holding.unsettledQuantity,
+        exitingQty: holding.exit ? holding.sellableQuantity - holding.exit.qty : 0,
         avgPrice: holding.averagePrice,
         lastPrice,
         pnl: calculateHoldingPnl(holding, lastPrice),
@@ -99,7 +104,7 @@ export function buildHoldingRows({ holdings }: Portfolio, quotes: LastPrices): P
   return sortRows(rows);
 }
 
-function hasExpiredBefore({ instrumentId }: PaperPosition, date: string): boolean {
+function hasExpiredBefore({ instrumentId }: PaperPosition, date: ExchangeDate): boolean {
   const { expiry } = parseInstrumentId(instrumentId);
   return expiry !== undefined && expiry < date;
 }
@@ -126,6 +131,7 @@ export function buildPaperRows(
         product,
         qty,
         unsettledQty: 0,
+        exitingQty: 0,
         avgPrice,
         lastPrice,
         pnl,

@@ -28,6 +28,7 @@ import { useOrderReview } from '../hooks/useOrderReview';
 import { describeEnding, describeWarning } from '../services/describe-order';
 
 import { OrderAmountFields } from './OrderAmountFields';
+import { OrderTypeField } from './OrderTypeField';
 import { OrderWarningSheet } from './OrderWarningSheet';
 import { QuoteHeadline } from './QuoteHeadline';
 
@@ -82,6 +83,9 @@ function ModificationForm({
     <BottomSheet isOpen title={t(`modify.title.${order.side}`)} footer={footer} onClose={onClose}>
       <QuoteHeadline instrument={instrument} marketPrice={marketPrice} />
       <OrderAmountFields control={control} instrument={instrument} />
+      {order.type === 'market' && (
+        <OrderTypeField control={control} currentPrice={marketPrice.currentPrice} />
+      )}
       {order.filledQty > 0 && (
         <AppText variant="caption" tone="muted">
           {t('modify.filledHint', { filled: formatCount(order.filledQty) })}

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { DayChange, FeedLabel } from '@/features/instruments';
 import { AppText } from '@/shared/components';
-import { formatInstrumentId, formatPrice } from '@candlewright/core/format';
-import type { Instrument } from '@candlewright/core/market';
+import { formatDate, formatPrice } from '@candlewright/core/format';
+import { type Instrument, parseExchangeDate } from '@candlewright/core/market';
 
 import type { MarketPrice } from '../hooks/useMarketPrice';
 
@@ -14,13 +15,21 @@ interface QuoteHeadlineProps {
 }
 
 export function QuoteHeadline({ instrument, marketPrice }: QuoteHeadlineProps): ReactNode {
+  const { t } = useTranslation('orders');
   const { quote, feed } = marketPrice;
   return (
     <View className="gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <AppText role="heading" variant="title">
-          {formatInstrumentId(instrument.id)}
-        </AppText>
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <AppText role="heading" variant="title" className="text-[20px]">
+            {instrument.symbol}
+          </AppText>
+          {instrument.expiry !== undefined && (
+            <AppText variant="label" tone="muted">
+              {t('ticket.expiry', { date: formatDate(parseExchangeDate(instrument.expiry)) })}
+            </AppText>
+          )}
+        </View>
         <AppText variant="title" isNumeric>
           {formatPrice(quote?.lastPrice ?? null, instrument.tickSize)}
         </AppText>

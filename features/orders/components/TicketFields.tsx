@@ -3,7 +3,6 @@ import { type Control, useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceBar, FieldFrame, Panel, ValueRow } from '@/shared/components';
-import { type OrderType, orderTypeSchema } from '@candlewright/core/brokers';
 import { formatTime } from '@candlewright/core/format';
 import { type Instrument, sideSchema } from '@candlewright/core/market';
 import { listProducts, type OrderTerms, type TicketFormValues } from '@candlewright/core/orders';
@@ -11,6 +10,7 @@ import { listProducts, type OrderTerms, type TicketFormValues } from '@candlewri
 import type { TicketRouting } from '../hooks/useTicketRouting';
 
 import { OrderAmountFields } from './OrderAmountFields';
+import { OrderTypeField } from './OrderTypeField';
 
 interface TicketFieldsProps {
   control: Control<TicketFormValues, unknown, OrderTerms>;
@@ -30,16 +30,7 @@ export function TicketFields({
 }: TicketFieldsProps): ReactNode {
   const { t } = useTranslation(['orders', 'common']);
   const { field: side } = useController({ control, name: 'side' });
-  const { field: type } = useController({ control, name: 'type' });
-  const { field: price } = useController({ control, name: 'price' });
   const { field: product } = useController({ control, name: 'product' });
-
-  function selectType(orderType: OrderType): void {
-    type.onChange(orderType);
-    if (orderType === 'limit' && price.value === '' && currentPrice !== null) {
-      price.onChange(String(currentPrice));
-    }
-  }
 
   function getProductHint(): string | undefined {
     if (routing.squareOffTime === null) return undefined;
@@ -66,12 +57,7 @@ export function TicketFields({
         />
       )}
       <OrderAmountFields control={control} instrument={instrument} />
-      <ChoiceBar
-        label={t('ticket.type')}
-        choices={orderTypeSchema.options.map((value) => ({ value, label: t(`ticket.${value}`) }))}
-        value={type.value}
-        onChange={selectType}
-      />
+      <OrderTypeField control={control} currentPrice={currentPrice} />
       {!isFromAlert && (
         <FieldFrame label={t('ticket.product')} hint={getProductHint()}>
           <ChoiceBar

@@ -48,8 +48,10 @@ export function useOrderBook(): OrderBook {
     if (isTicketOrderShown) rotateTicketKey(ticketKey);
   }, [isTicketOrderShown, ticketKey]);
 
+  // Until the broker has answered once, an empty list could still lack orders placed elsewhere.
+  const isAwaitingFirstSync = sync.isLoading && orders.data?.length === 0;
   return {
-    orders,
+    orders: isAwaitingFirstSync ? { ...orders, data: undefined } : orders,
     lastSync:
       status && sync.data
         ? { source: { broker: status.broker, owner: 'user' }, asOf: sync.data.asOf }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { RelinkBanner } from '@/features/broker';
 import { FeedLabel } from '@/features/instruments';
@@ -15,7 +16,7 @@ export function OrderBookScreen(): ReactNode {
     <ScreenFrame title={t('book.title')} isScrollable={false}>
       <RelinkBanner />
       {syncError && <ErrorNotice error={syncError} onRetry={retrySync} />}
-      {lastSync && <FeedLabel {...lastSync} />}
+      <View className="min-h-4">{lastSync && <FeedLabel {...lastSync} />}</View>
       <RemoteView source={orders}>
         {(loadedOrders) =>
           loadedOrders.length > 0 ? (

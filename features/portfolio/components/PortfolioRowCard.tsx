@@ -50,11 +50,14 @@ export function PortfolioRowCard({ row, view }: PortfolioRowCardProps): ReactNod
     describeHeldQuantity(),
     row.product && t(`orders:product.${row.product}`),
     row.unsettledQty > 0 && t('row.unsettled', { quantity: formatCount(row.unsettledQty) }),
+    row.exitingQty > 0 && t('row.inExitOrders', { quantity: formatCount(row.exitingQty) }),
   ]);
   return (
     <Panel testID="portfolio-row" className="mb-3 gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
-        <AppText variant="heading">{row.symbol}</AppText>
+      <View className="flex-row items-start gap-3">
+        <AppText variant="heading" className="flex-1">
+          {row.symbol}
+        </AppText>
         {row.state !== 'soldFromHoldings' && (
           <AppText variant="heading" tone={getSignTone(row.pnl)} isNumeric>
             {formatRupees(row.pnl, { signed: true })}

@@ -7,9 +7,10 @@ import {
   type PlacementResult,
   type Ticket,
 } from '@candlewright/core/orders';
+import * as logger from 'firebase-functions/logger';
 
 import { openFeed } from '../market-data';
-import { enforceUserRateLimit, type ServerContext } from '../platform';
+import { enforceUserRateLimit, isWriteConflict, type ServerContext } from '../platform';
 
 import { ORDER_RATE_LIMITS } from './order-rate-limits';
 import { findOrder } from './order-store';
@@ -62,6 +63,9 @@ export async function placeOrder(
     // A repeat fails when it records the order, or at an earlier check such as the market's hours.
     const existingOrder = await findOrder(context.db, buildOrderId(userId, ticket.key));
     if (!existingOrder) throw error;
+    if (!(error instanceof CallError) && !isWriteConflict(error)) {
+      logger.error(`Placing order ${existingOrder.id} failed after it was recorded`, error);
+    }
     return { order: existingOrder, isRepeat: true };
   }
 }

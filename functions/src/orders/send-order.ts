@@ -6,7 +6,6 @@ import {
 } from '@candlewright/core/orders';
 import * as logger from 'firebase-functions/logger';
 
-import { createRelinkError } from '../broker-links';
 import { type BrokerAccess, BrokerError } from '../brokers';
 import type { ServerContext } from '../platform';
 
@@ -33,13 +32,13 @@ function addSendDeadline(
   };
 }
 
-function toPlacementReply({ kind, message }: BrokerError, session: OrderSession): PlacementReply {
+function toPlacementReply({ kind, message }: BrokerError): PlacementReply {
   switch (kind) {
     case 'refused':
     case 'authorisationNeeded':
       return { kind: 'rejected', reason: message, needsAuthorisation: kind !== 'refused' };
     case 'sessionExpired':
-      return { kind: 'notPlaced', reason: createRelinkError(session.broker.id).message };
+      return { kind: 'notPlaced', reason: 'Your broker session had expired.' };
     default:
       return { kind: 'notPlaced', reason: message };
   }
@@ -77,8 +76,8 @@ export async function sendOrder(
       logger.warn('Order outcome is unknown', { orderId: order.id, detail: error.detail });
       return order;
     }
-    const failedOrder = await storeReply(toPlacementReply(error, session));
-    // The session's owner marks the link as expired when it sees this error.
+    const failedOrder = await storeReply(toPlacementReply(error));
+    // `runWithUserSession` marks the link as expired when it sees this error.
     if (error.kind === 'sessionExpired') throw error;
     return failedOrder;
   }

@@ -108,3 +108,10 @@ test('an order last seen open is unresolved, not assumed cancelled, after its da
     status: 'open',
   });
 });
+
+test('an order that a later day’s book still lists as open stays active', () => {
+  const nextDay = PLACED_AT + DAY_MS;
+  const order = applyBrokerSnapshot(createOrder(), createSnapshot(), nextDay);
+
+  expect(applyBookExpiry(order, nextDay).isActive).toBe(true);
+});
