@@ -1,7 +1,7 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { useController, useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { ScrollView } from 'react-native';
+import type { ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 
 import { ConditionGroupEditor } from '@/features/conditions';
@@ -18,6 +18,7 @@ const TIMEFRAME_CHOICES = TIMEFRAMES.map((value) => ({ value, label: value }));
 
 interface ConditionPanelProps {
   scrollRef: AnimatedRef<ScrollView>;
+  invalidRowRef: Ref<View>;
 }
 
 function OvernightShortNotice(): ReactNode {
@@ -28,7 +29,7 @@ function OvernightShortNotice(): ReactNode {
   return isOvernightShort && <Notice kind="warning" message={t('entry.overnightShort')} />;
 }
 
-export function EntryPanel({ scrollRef }: ConditionPanelProps): ReactNode {
+export function EntryPanel(editorProps: ConditionPanelProps): ReactNode {
   const { t } = useTranslation('builder');
   const { control, getValues, setValue } = useFormContext<FormValues>();
   const { field, fieldState } = useController({ control, name: 'entry' });
@@ -66,7 +67,7 @@ export function EntryPanel({ scrollRef }: ConditionPanelProps): ReactNode {
         timeframe={timeframe}
         allowsGroups={mode === 'advanced'}
         starterSide={side}
-        scrollRef={scrollRef}
+        {...editorProps}
       />
       {mode === 'basic' && (
         <AppText variant="caption" tone="muted">
@@ -77,7 +78,7 @@ export function EntryPanel({ scrollRef }: ConditionPanelProps): ReactNode {
   );
 }
 
-export function ExitConditionsPanel({ scrollRef }: ConditionPanelProps): ReactNode {
+export function ExitConditionsPanel(editorProps: ConditionPanelProps): ReactNode {
   const { t } = useTranslation('builder');
   const { control } = useFormContext<FormValues>();
   const { field, fieldState } = useController({ control, name: 'exit' });
@@ -91,7 +92,7 @@ export function ExitConditionsPanel({ scrollRef }: ConditionPanelProps): ReactNo
         error={fieldState.error?.message}
         timeframe={timeframe}
         starterSide={getOppositeSide(side)}
-        scrollRef={scrollRef}
+        {...editorProps}
       />
     </Panel>
   );

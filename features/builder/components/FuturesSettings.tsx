@@ -66,7 +66,7 @@ export function FuturesSettings(): ReactNode {
   const {
     strategy: { mode, instruments, sizing, dynamicContracts },
     errors,
-  } = useFormReading();
+  } = useFormReading({ ignoredFields: ['name', 'entry', 'exit'] });
   const futures = compact(instruments.map((id) => byId.get(id))).filter(({ expiry }) => expiry);
   const unlistedIds = instruments.filter(
     (id) => !byId.has(id) && !(dynamicContracts && parseInstrumentId(id).expiry),

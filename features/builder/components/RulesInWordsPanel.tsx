@@ -9,7 +9,7 @@ import { useFormReading } from '../hooks/useFormReading';
 
 export function RulesInWordsPanel(): ReactNode {
   const { t } = useTranslation('builder');
-  const { strategy, errors } = useFormReading();
+  const { strategy, errors } = useFormReading({ ignoredFields: ['name'] });
   const areRulesValid = Object.keys(omit(errors, ['name', 'instruments'])).length === 0;
   return (
     <Panel title={t('words.title')}>

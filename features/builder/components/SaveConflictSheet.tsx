@@ -5,10 +5,10 @@ import { View } from 'react-native';
 import { RulesSummary } from '@/features/conditions';
 import { ActionButton, AppText, BottomSheet } from '@/shared/components';
 import { useServices } from '@/shared/hooks/useServices';
+import { createEditTarget, createNewTarget } from '@/shared/services/strategy.service';
 import { formatDateTime } from '@candlewright/core/format';
 
 import type { StrategySaver } from '../hooks/useSaveStrategy';
-import { createEditTarget, createNewTarget } from '../services/strategy.service';
 
 /** Asks what to do when the strategy was edited or deleted after this draft began. */
 export function SaveConflictSheet({ mutation, save }: StrategySaver): ReactNode {

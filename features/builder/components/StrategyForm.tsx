@@ -75,14 +75,17 @@ export function StrategyForm({
             />
           </View>
           <View ref={createSectionRef('entry')}>
-            <EntryPanel scrollRef={scrollRef} />
+            <EntryPanel scrollRef={scrollRef} invalidRowRef={createSectionRef('invalidEntryRow')} />
           </View>
           <View ref={createSectionRef('exitLevels')}>
             <ExitLevelsPanel />
           </View>
           {isAdvanced && (
             <View ref={createSectionRef('exitConditions')}>
-              <ExitConditionsPanel scrollRef={scrollRef} />
+              <ExitConditionsPanel
+                scrollRef={scrollRef}
+                invalidRowRef={createSectionRef('invalidExitRow')}
+              />
             </View>
           )}
           <View ref={createSectionRef('instruments')}>

@@ -42,7 +42,7 @@ function Level({
 /** Shows the stop, the target and the trailing stop of one trade, as the engine calculates them. */
 export function WorkedExample(): ReactNode {
   const { t } = useTranslation('builder');
-  const { strategy, errors } = useFormReading();
+  const { strategy, errors } = useFormReading({ ignoredFields: ['name', 'entry', 'exit'] });
   if (errors.stopLossPct || errors.targetPct || errors.trailingSlPct) return null;
 
   const stopPrice = calculateStopPrice(strategy, ENTRY_PRICE);

@@ -5,13 +5,15 @@ import { type AnimatedRef, useAnimatedRef, useReducedMotion } from 'react-native
 
 import type { FieldName, FormValues } from '../services/form-values';
 
-/** Each field that can be invalid, in screen order. */
+/** Each field that can be invalid, in screen order, with the views to show for it. */
 const FIELD_SECTIONS = [
   ['name', 'name'],
+  ['entry', 'invalidEntryRow'],
   ['entry', 'entry'],
   ['stopLossPct', 'exitLevels'],
   ['targetPct', 'exitLevels'],
   ['trailingSlPct', 'exitLevels'],
+  ['exit', 'invalidExitRow'],
   ['exit', 'exitConditions'],
   ['instruments', 'instruments'],
   ['capitalPct', 'sizing'],
@@ -45,12 +47,16 @@ export function useErrorScroll(): ErrorScroll {
       sectionsRef.current[name] = view;
     },
     scrollToFirstError: (errors) => {
-      const firstInvalid = FIELD_SECTIONS.find(([field]) => errors[field]);
-      if (!firstInvalid || !contentRef.current) return;
-      const [field, section] = firstInvalid;
+      const sections = sectionsRef.current;
+      const firstInvalid = FIELD_SECTIONS.find(([field, name]) => errors[field] && sections[name]);
+      if (!firstInvalid) return;
+      const [field, name] = firstInvalid;
       AccessibilityInfo.announceForAccessibility(errors[field]?.message ?? '');
-      sectionsRef.current[section]?.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y, animated }),
+      // `measureLayout` would ignore the transforms that position sortable rows.
+      contentRef.current?.measureInWindow((_contentX, contentY) =>
+        sections[name]?.measureInWindow((_x, y) =>
+          scrollRef.current?.scrollTo({ y: y - contentY, animated }),
+        ),
       );
     },
   };

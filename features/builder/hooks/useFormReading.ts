@@ -1,15 +1,21 @@
+import { pick } from 'es-toolkit';
 import { useDeferredValue, useMemo } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useInstruments } from '@/features/instruments';
 
-import type { FormValues } from '../services/form-values';
+import { type FieldName, type FormValues, NEW_STRATEGY_VALUES } from '../services/form-values';
 import { type FormReading, readForm } from '../services/read-form';
 
-/** Renders again on every change to the form, so use it only in small components. */
-export function useFormReading(): FormReading {
+/** Reads the form as it changes. `ignoredFields` count as empty, which saves parsing and renders. */
+export function useFormReading({ ignoredFields }: { ignoredFields: FieldName[] }): FormReading {
   const { data: listedInstruments } = useInstruments();
-  // Every field has a default value, so none is missing. Deferring keeps typing responsive.
-  const values = useDeferredValue(useWatch<FormValues>() as FormValues);
+  const latestValues = useWatch({
+    compute: (allValues: FormValues): FormValues => ({
+      ...allValues,
+      ...pick(NEW_STRATEGY_VALUES, ignoredFields),
+    }),
+  });
+  const values = useDeferredValue(latestValues);
   return useMemo(() => readForm(values, listedInstruments), [values, listedInstruments]);
 }

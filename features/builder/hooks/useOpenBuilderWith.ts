@@ -1,12 +1,12 @@
 import { useRouter } from 'expo-router';
 
 import { useServices } from '@/shared/hooks/useServices';
+import { createNewTarget } from '@/shared/services/strategy.service';
 import { createGroupDraft, hasAlternatives } from '@candlewright/core/conditions';
 import type { StrategyDraft } from '@candlewright/core/strategies';
 
 import { findDraftId, storeDraft } from '../services/drafts.store';
 import { type FormValues, NEW_STRATEGY_VALUES } from '../services/form-values';
-import { createNewTarget } from '../services/strategy.service';
 
 type Prefill = Pick<StrategyDraft, 'name' | 'entry' | 'timeframe' | 'instruments'>;
 

@@ -1,13 +1,10 @@
-import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { withTimeout } from 'es-toolkit';
+import type { UseMutationResult } from '@tanstack/react-query';
 import { useRouter } from 'expo-router';
 
-import { useServices } from '@/shared/hooks/useServices';
-import { useUserId } from '@/shared/hooks/useUserId';
-import { CALL_TIMEOUT_MS } from '@/shared/services/call.service';
+import { useStrategyMutation } from '@/shared/hooks/useStrategyMutation';
+import type { SaveOutcome, SaveRequest } from '@/shared/services/strategy.service';
 
 import { removeDraft } from '../services/drafts.store';
-import { type SaveOutcome, type SaveRequest, saveStrategy } from '../services/strategy.service';
 
 export interface StrategySaver {
   mutation: UseMutationResult<SaveOutcome, Error, SaveRequest>;
@@ -17,18 +14,7 @@ export interface StrategySaver {
 
 export function useSaveStrategy(draftId: string): StrategySaver {
   const router = useRouter();
-  const ownerId = useUserId();
-  const { firebase, clock } = useServices();
-  const mutation = useMutation({
-    mutationFn: (request: SaveRequest) =>
-      withTimeout(
-        () => saveStrategy(firebase.db, request, { ownerId, updatedAt: clock.now() }),
-        CALL_TIMEOUT_MS,
-      ),
-    onSuccess: ({ status }) => {
-      if (status === 'saved') removeDraft(draftId);
-    },
-  });
+  const mutation = useStrategyMutation(() => removeDraft(draftId));
 
   function openStrategy({ status }: SaveOutcome, { target }: SaveRequest): void {
     if (status !== 'saved') return;

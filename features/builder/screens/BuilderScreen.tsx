@@ -7,6 +7,7 @@ import { useGoBack } from '@/shared/hooks/useGoBack';
 import { useLiveDocument } from '@/shared/hooks/useLiveDocument';
 import { useServices } from '@/shared/hooks/useServices';
 import { useUserId } from '@/shared/hooks/useUserId';
+import { createEditTarget, createNewTarget } from '@/shared/services/strategy.service';
 import { COLLECTIONS } from '@candlewright/core/storage';
 import {
   MAX_STRATEGY_NAME_LENGTH,
@@ -23,7 +24,6 @@ import {
   useDraftsStore,
 } from '../services/drafts.store';
 import { createFormValues, NEW_STRATEGY_VALUES } from '../services/form-values';
-import { createEditTarget, createNewTarget } from '../services/strategy.service';
 
 type BuilderParams = Partial<Record<'strategyId' | 'copyOf' | 'draftId', string>>;
 

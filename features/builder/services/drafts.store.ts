@@ -1,9 +1,9 @@
 import { findKey, isEqual, omit } from 'es-toolkit';
 
+import type { SaveTarget } from '@/shared/services/strategy.service';
 import { createUserStore, type UserStore } from '@/shared/stores/user-storage';
 
 import type { FormValues } from './form-values';
-import type { SaveTarget } from './strategy.service';
 
 export interface BuilderDraft {
   values: FormValues;

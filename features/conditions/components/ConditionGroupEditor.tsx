@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, type Ref, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, type ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import {
   isGroupDraft,
   type ItemPath,
   LIMIT_MESSAGES,
+  MAX_CONDITION_LENGTH,
   MAX_CONDITIONS,
   replaceItem,
   reviewRows,
@@ -64,6 +65,8 @@ interface ConditionGroupEditorProps {
   starterSide?: Side;
   /** The enclosing scroll view, which scrolls when a row is dragged to its edge. */
   scrollRef?: AnimatedRef<ScrollView>;
+  /** Receives the first row that does not parse, so that a form can scroll to it. */
+  invalidRowRef?: Ref<View>;
 }
 
 export function ConditionGroupEditor({
@@ -75,6 +78,7 @@ export function ConditionGroupEditor({
   allowsGroups = true,
   starterSide = 'buy',
   scrollRef,
+  invalidRowRef,
 }: ConditionGroupEditorProps): ReactNode {
   const { t } = useTranslation('conditions');
   const parseOptions = useParseOptions(timeframe);
@@ -89,6 +93,13 @@ export function ConditionGroupEditor({
     setRowEdit({ key: (rowEdit?.key ?? 0) + 1, baseDraft, path, initialText, isOpen: true });
   }
 
+  function changeRowText({ baseDraft, path, initialText }: RowEdit, text: string): void {
+    const nextValue = setRowText(baseDraft, path, text, parseOptions);
+    const isCleared = initialText !== '' && text.trim() === '';
+    if (isCleared) setDeletion({ before: baseDraft, after: nextValue });
+    onChange(nextValue);
+  }
+
   function runAction(path: ItemPath, action: ItemAction): void {
     const nextValue = applyItemAction(value, path, action);
     const limitMessage = findExceededSizeLimit(nextValue);
@@ -99,11 +110,13 @@ export function ConditionGroupEditor({
   }
 
   const listActions = (path: ItemPath): ItemAction[] => listItemActions(value, path, allowsGroups);
+  const firstInvalidRow = [...reviews.keys()].find((row) => reviews.get(row)?.error);
   const editor: GroupEditor = {
     reviews,
     allowsGroups,
     canAddRow: reviews.size < MAX_CONDITIONS,
     scrollRef,
+    getRowRef: (row) => (row === firstInvalidRow ? invalidRowRef : undefined),
     addRow: (path) => openRow(insertItem(value, path, BLANK_ROW), path),
     addGroup: (path) =>
       openRow(wrapItemInGroup(insertItem(value, path, BLANK_ROW), path), [...path, 0]),
@@ -114,7 +127,7 @@ export function ConditionGroupEditor({
       Keyboard.dismiss();
       setMenu({
         path,
-        title: isGroupDraft(item) ? t('editor.group') : t('sheet.title'),
+        title: isGroupDraft(item) ? t('editor.group') : item.text.slice(0, MAX_CONDITION_LENGTH),
         actions: listActions(path),
         isOpen: true,
       });
@@ -165,9 +178,7 @@ export function ConditionGroupEditor({
           initialText={rowEdit.initialText}
           timeframe={timeframe}
           listings={listings}
-          onChangeText={(text) =>
-            onChange(setRowText(rowEdit.baseDraft, rowEdit.path, text, parseOptions))
-          }
+          onChangeText={(text) => changeRowText(rowEdit, text)}
           onClose={() => setRowEdit({ ...rowEdit, isOpen: false })}
         />
       )}

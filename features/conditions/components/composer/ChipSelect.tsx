@@ -19,7 +19,7 @@ export function ChipSelect<Value extends string | number>({
   onChange,
 }: ChipSelectProps<Value>): ReactNode {
   return (
-    <View role="group" aria-label={label} className="gap-0.5">
+    <View role="group" aria-label={label} className="w-full gap-0.5">
       <AppText variant="label" tone="muted">
         {label}
       </AppText>

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 
 import { ActionButton, AppText } from '@/shared/components';
 import {
-  COMPARATORS,
+  type Comparator,
   type Condition,
   createDefaultCondition,
   describeComparator,
@@ -24,6 +24,16 @@ import { useParseOptions } from '../../hooks/useParseOptions';
 import { ChipSelect } from './ChipSelect';
 import { IndicatorList } from './IndicatorList';
 import { OperandEditor } from './OperandEditor';
+
+const COMPARATORS_BY_USE: readonly Comparator[] = [
+  'gt',
+  'lt',
+  'crossAbove',
+  'crossBelow',
+  'eq',
+  'gte',
+  'lte',
+];
 
 interface ConditionComposerProps {
   text: string;
@@ -122,7 +132,7 @@ export function ConditionComposer({
         <View className="border-y border-divider py-3">
           <ChipSelect
             label={t('composer.comparator')}
-            choices={COMPARATORS.map((comparator) => ({
+            choices={COMPARATORS_BY_USE.map((comparator) => ({
               value: comparator,
               label: describeComparator({ ...item, comparator }),
             }))}

@@ -40,6 +40,7 @@ export function ConstantField({ value, onChange, otherSide = 0 }: ConstantFieldP
     return (
       <DateTimeField
         mode="time"
+        className="w-32 grow"
         label={t('composer.time')}
         value={time}
         onChange={(nextTime) => onChange(Number(nextTime.replace(':', '')))}
@@ -57,6 +58,7 @@ export function ConstantField({ value, onChange, otherSide = 0 }: ConstantFieldP
   return (
     <NumberField
       isSigned
+      className="w-36 grow"
       label={t('composer.number')}
       hint={getHint()}
       value={value}

@@ -61,9 +61,11 @@ function IndicatorRow({
         <AppText variant="strong" className="flex-1">
           {listing.name}
         </AppText>
-        <AppText variant="label" tone="muted">
-          {shortName}
-        </AppText>
+        {shortName.toLowerCase() !== listing.name.toLowerCase().replaceAll(' ', '') && (
+          <AppText variant="label" tone="muted">
+            {shortName}
+          </AppText>
+        )}
       </View>
       <AppText variant="caption" tone="muted">
         {listing.description}
@@ -90,7 +92,7 @@ export function IndicatorList({ listings, ...rowProps }: IndicatorListProps): Re
   }
 
   return (
-    <View className="flex-1 gap-1">
+    <View className="flex-1 gap-1 pt-1">
       <SearchField
         label={t('list.search')}
         value={filter.query}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { getRefOutput, type IndicatorRef } from '@candlewright/core/conditions';
 import { getIndicator } from '@candlewright/core/indicators';
@@ -31,34 +30,27 @@ export function IndicatorSettings({
   );
   return (
     <>
-      {visibleParameters.length > 0 && (
-        <View className="flex-row flex-wrap gap-2">
-          {visibleParameters.map((parameter) => {
-            const index = parameters.indexOf(parameter);
-            const fieldProps = {
-              label: parameter.label,
-              value: values[index],
-              onChange: (nextValue: number) =>
-                onChange({
-                  ...indicator,
-                  params: values.map((value, valueIndex) =>
-                    valueIndex === index ? nextValue : value,
-                  ),
-                }),
-            };
-            return parameter.choices ? (
-              <View key={index} className="w-full">
-                <ChipSelect
-                  {...fieldProps}
-                  choices={parameter.choices.map((label, value) => ({ value, label }))}
-                />
-              </View>
-            ) : (
-              <NumberField key={index} {...fieldProps} className="w-24 grow" />
-            );
-          })}
-        </View>
-      )}
+      {visibleParameters.map((parameter) => {
+        const index = parameters.indexOf(parameter);
+        const fieldProps = {
+          label: parameter.label,
+          value: values[index],
+          onChange: (nextValue: number) =>
+            onChange({
+              ...indicator,
+              params: values.map((value, valueIndex) => (valueIndex === index ? nextValue : value)),
+            }),
+        };
+        return parameter.choices ? (
+          <ChipSelect
+            key={index}
+            {...fieldProps}
+            choices={parameter.choices.map((label, value) => ({ value, label }))}
+          />
+        ) : (
+          <NumberField key={index} {...fieldProps} className="w-20 grow" />
+        );
+      })}
       {outputs.length > 1 && (
         <ChipSelect
           label={t('composer.output')}

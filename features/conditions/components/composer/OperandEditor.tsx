@@ -93,30 +93,38 @@ function hasOptionsSet({ source, offset, timeframe, instrument }: IndicatorRef):
   return [source, offset, timeframe, instrument].some((option) => option !== undefined);
 }
 
+/** A single field fits beside the operand's name. */
+function hasOneField(operand: number | IndicatorRef): boolean {
+  return typeof operand === 'number' || getIndicator(operand.key).parameters.length === 1;
+}
+
 function ValueEditor(props: OperandEditorProps<number | IndicatorRef>): ReactNode {
   const { t } = useTranslation('conditions');
   const { label, operand, onChange, onRemove, otherSide, timeframe, listings } = props;
   const [isExpanded, setIsExpanded] = useState(isIndicatorRef(operand) && hasOptionsSet(operand));
   return (
     <>
-      <OperandSelect
-        label={label}
-        value={isIndicatorRef(operand) ? listings[operand.key].name : t('list.number')}
-        timeframe={timeframe}
-        listings={listings}
-        onChange={onChange}
-        onClear={onRemove}
-      />
-      {isIndicatorRef(operand) ? (
-        <IndicatorSettings
-          key={operand.key}
-          indicator={operand}
+      <View className="flex-row flex-wrap gap-x-2 gap-y-3">
+        <OperandSelect
+          label={label}
+          className={hasOneField(operand) ? 'w-28 grow-[8]' : 'w-full'}
+          value={isIndicatorRef(operand) ? listings[operand.key].name : t('list.number')}
+          timeframe={timeframe}
+          listings={listings}
           onChange={onChange}
-          showsOptionalParameters={isExpanded}
+          onClear={onRemove}
         />
-      ) : (
-        <ConstantField value={operand} onChange={onChange} otherSide={otherSide} />
-      )}
+        {isIndicatorRef(operand) ? (
+          <IndicatorSettings
+            key={operand.key}
+            indicator={operand}
+            onChange={onChange}
+            showsOptionalParameters={isExpanded}
+          />
+        ) : (
+          <ConstantField value={operand} onChange={onChange} otherSide={otherSide} />
+        )}
+      </View>
       {isExpanded && isIndicatorRef(operand) && (
         <>
           <SeriesSettings indicator={operand} onChange={onChange} inheritedTimeframe={timeframe} />

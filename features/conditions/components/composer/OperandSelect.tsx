@@ -17,6 +17,7 @@ interface OperandSelectProps {
   value: string;
   onChange: (operand: Operand) => void;
   onClear?: () => void;
+  className?: string;
   timeframe: OperandTimeframe;
   listings: IndicatorListings;
 }
@@ -26,6 +27,7 @@ export function OperandSelect({
   onChange,
   timeframe,
   listings,
+  className,
   ...fieldProps
 }: OperandSelectProps): ReactNode {
   const { t } = useTranslation('conditions');
@@ -42,7 +44,7 @@ export function OperandSelect({
   }
 
   return (
-    <View>
+    <View className={className}>
       <SelectField {...fieldProps} onPress={openList} />
       <BottomSheet
         isOpen={isOpen}

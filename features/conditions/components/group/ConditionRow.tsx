@@ -25,7 +25,7 @@ export function ConditionRow({ row, path, isDraggable, editor }: ConditionRowPro
   const sentence = review.item && describeCondition(review.item);
   const actions = editor.listActions(path);
   return (
-    <View className="rounded-control bg-field">
+    <View ref={editor.getRowRef(row)} className="rounded-control bg-field">
       <View className="flex-row items-center">
         {isDraggable && <DragHandle />}
         <Pressable

@@ -1,4 +1,5 @@
-import type { ScrollView } from 'react-native';
+import type { Ref } from 'react';
+import type { ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 
 import type {
@@ -18,6 +19,7 @@ export interface GroupEditor {
   /** False at the limit on the number of conditions. */
   canAddRow: boolean;
   scrollRef?: AnimatedRef<ScrollView>;
+  getRowRef: (row: RowDraft) => Ref<View> | undefined;
   addRow: (path: ItemPath) => void;
   addGroup: (path: ItemPath) => void;
   editRow: (path: ItemPath, row: RowDraft) => void;

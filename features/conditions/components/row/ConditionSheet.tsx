@@ -9,6 +9,7 @@ import {
   getSuggestions,
   replaceRange,
   reviewRowText,
+  type Suggestion,
   type TextEdit,
 } from '@candlewright/core/conditions';
 import type { Timeframe } from '@candlewright/core/market';
@@ -38,6 +39,12 @@ interface ConditionSheetProps {
   /** Called after each pause in editing, and on closing. */
   onChangeText: (text: string) => void;
   onClose: () => void;
+}
+
+function isPartialName(text: string, suggestion?: Suggestion): boolean {
+  if (!suggestion) return false;
+  const typedName = text.slice(suggestion.start, suggestion.end).toLowerCase();
+  return typedName !== '' && typedName !== suggestion.text.toLowerCase();
 }
 
 function selectInputMethod(inputMethod: InputMethod): void {
@@ -98,7 +105,7 @@ export function ConditionSheet({
         text={text}
         review={reviewRowText(text, parseOptions)}
         cursor={isTyping ? selection.end : undefined}
-        isInsideName={suggestions.some(({ start, end }) => start < end)}
+        isInsideName={isPartialName(text, suggestions.at(0))}
         onFix={replaceText}
       />
     </View>
@@ -109,6 +116,16 @@ export function ConditionSheet({
       isOpen={isOpen}
       isScrollable={false}
       title={t('sheet.title')}
+      headerActions={
+        <View className="w-36">
+          <ChoiceBar
+            label={t('sheet.inputMethod')}
+            choices={INPUT_METHODS.map((value) => ({ value, label: t(`sheet.${value}`) }))}
+            value={inputMethod}
+            onChange={selectInputMethod}
+          />
+        </View>
+      }
       onOpened={() => setHasOpened(true)}
       onClose={closeSheet}
       footer={
@@ -127,14 +144,8 @@ export function ConditionSheet({
         </View>
       }
     >
-      <ChoiceBar
-        label={t('sheet.inputMethod')}
-        choices={INPUT_METHODS.map((value) => ({ value, label: t(`sheet.${value}`) }))}
-        value={inputMethod}
-        onChange={selectInputMethod}
-      />
       {isTyping ? (
-        <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="gap-2">
+        <ScrollView keyboardShouldPersistTaps="always" contentContainerClassName="gap-2 pt-1">
           <FilledInput
             {...inputProps}
             ref={inputRef}

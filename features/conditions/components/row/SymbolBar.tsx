@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView } from 'react-native';
+import { Pressable, ScrollView, View } from 'react-native';
 
-import { AppText } from '@/shared/components';
+import { AppIcon, AppText } from '@/shared/components';
 
 const SYMBOLS = ['<', '>', '(', ')', '=', '*', '[', ']', ',', '.', '+', '-', '/', '%', '"', ':'];
 
@@ -10,26 +10,29 @@ const SYMBOLS = ['<', '>', '(', ')', '=', '*', '[', ']', ',', '.', '+', '-', '/'
 export function SymbolBar({ onInsert }: { onInsert: (symbol: string) => void }): ReactNode {
   const { t } = useTranslation('conditions');
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="always"
-      className="flex-1"
-      contentContainerClassName="gap-1"
-    >
-      {SYMBOLS.map((symbol) => (
-        <Pressable
-          key={symbol}
-          role="button"
-          aria-label={t('sheet.insert', { symbol })}
-          onPress={() => onInsert(symbol)}
-          className="h-11 w-11 items-center justify-center rounded-lg bg-field active:opacity-60"
-        >
-          <AppText variant="heading" maxFontSizeMultiplier={1.4}>
-            {symbol}
-          </AppText>
-        </Pressable>
-      ))}
-    </ScrollView>
+    <View className="flex-1 flex-row items-center">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="always"
+        className="flex-1"
+        contentContainerClassName="gap-1"
+      >
+        {SYMBOLS.map((symbol) => (
+          <Pressable
+            key={symbol}
+            role="button"
+            aria-label={t('sheet.insert', { symbol })}
+            onPress={() => onInsert(symbol)}
+            className="h-11 w-11 items-center justify-center rounded-lg bg-field active:opacity-60"
+          >
+            <AppText variant="heading" maxFontSizeMultiplier={1.4}>
+              {symbol}
+            </AppText>
+          </Pressable>
+        ))}
+      </ScrollView>
+      <AppIcon name="chevron-right" size={16} />
+    </View>
   );
 }

@@ -12,6 +12,8 @@ import {
 import { MarkedText } from './MarkedText';
 import { RowProblem } from './RowProblem';
 
+const ERROR_CONTEXT_LENGTH = 14;
+
 function Signature({ shortName, parameters, activeIndex }: ParameterHint): ReactNode {
   return (
     <View accessible>
@@ -83,7 +85,7 @@ export function TextFeedback({
   }
   return (
     <RowProblem review={review} onFix={onFix}>
-      {error && <MarkedText text={text} range={error} />}
+      {error && <MarkedText text={text} range={error} contextLength={ERROR_CONTEXT_LENGTH} />}
     </RowProblem>
   );
 }
