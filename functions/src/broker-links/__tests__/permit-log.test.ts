@@ -73,6 +73,19 @@ describe('reservePermits', () => {
     expect(permitCounts).toEqual({ higher: 15, lower: 0 });
   });
 
+  test('instruments without a trade keep their requests when most others open one', () => {
+    const reserve = createReserver(UPSTOX_WINDOWS);
+    const grantedCounts = Array.from({ length: 40 }, (_, minute) => {
+      const openTradeCount = minute < 25 ? 0 : 40;
+      const now = minute * MINUTE_MS;
+      return (
+        reserve('openTrade', openTradeCount, now).length +
+        reserve('deployment', 50 - openTradeCount, now).length
+      );
+    });
+    expect(Math.min(...grantedCounts)).toBe(50);
+  });
+
   test('an endless backtest leaves a deployment its 50 requests in every minute', () => {
     const reserve = createReserver(UPSTOX_WINDOWS);
     const deploymentCounts: number[] = [];

@@ -71,7 +71,8 @@ export function reservePermits(
   request: PermitRequest,
 ): { log: PermitLog; reservation: Reservation } {
   const { windows, priority, permitCount, now } = request;
-  const protectedPriorities = RECURRING_PRIORITIES.slice(0, REQUEST_PRIORITIES.indexOf(priority));
+  // Recurring priorities share one budget, because an instrument moves between them as it trades.
+  const protectedPriorities = RECURRING_PRIORITIES.includes(priority) ? [] : RECURRING_PRIORITIES;
   const budgetedPriorities = REQUEST_PRIORITIES.slice(protectedPriorities.length);
   const budgets = computeBudgets(mergeTimes(log, protectedPriorities), request);
   const allTimes = mergeTimes(log, REQUEST_PRIORITIES);
