@@ -1,5 +1,7 @@
 export { BacktestHistory } from './components/BacktestHistory';
 export { BacktestSetupSheet } from './components/BacktestSetupSheet';
+export { FigureGrid } from './components/FigureGrid';
+export { FinishedBacktestView } from './components/FinishedBacktestView';
 export { JobStatusView } from './components/JobStatusView';
 export { useBacktest } from './hooks/useBacktest';
 export { useJobId } from './hooks/useJobId';
@@ -8,3 +10,5 @@ export { BacktestScreen } from './screens/BacktestScreen';
 export { CompareScreen } from './screens/CompareScreen';
 export { TradeListScreen } from './screens/TradeListScreen';
 export { TradeScreen } from './screens/TradeScreen';
+export { createReturnFigure } from './services/result-figures';
+export { formatDateRange, formatReturn } from './services/result-format';

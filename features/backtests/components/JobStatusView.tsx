@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -11,6 +11,7 @@ import {
   ProgressMeter,
   Spinner,
 } from '@/shared/components';
+import { useErrorRecovery } from '@/shared/components/feedback/useErrorRecovery';
 import { useCall } from '@/shared/hooks/useCall';
 import { CallError } from '@candlewright/core/calls';
 import {
@@ -86,32 +87,41 @@ function PendingJobView({ collection, job, title, progressLabel }: JobStatusView
   );
 }
 
-function StoppedJobView({
-  job: { error },
-  onRunAgain,
-  isRestarting,
-}: JobStatusViewProps): ReactNode {
+function FailedJobView({ error, children }: PropsWithChildren<{ error: CallError }>): ReactNode {
   const { t } = useTranslation('backtests');
+  const { message, action } = useErrorRecovery(error);
   return (
-    <MessageView
-      icon={error ? 'alert-circle-outline' : 'stop-circle-outline'}
-      title={t(error ? 'job.failed' : 'job.cancelled')}
-      message={error && t('job.refunded')}
-    >
-      {error && <ErrorNotice error={new CallError(error.code, error.message)} />}
-      {onRunAgain && error?.code !== 'invalid' && (
-        <ActionButton
-          label={t('job.runAgain')}
-          requiresNetwork
-          isBusy={isRestarting}
-          onPress={onRunAgain}
-        />
-      )}
+    <MessageView icon="alert-circle-outline" title={t('job.failed')} message={message}>
+      {action && <ActionButton variant="secondary" {...action} />}
+      {error.code !== 'invalid' && children}
+      <AppText variant="caption" tone="muted" className="text-center">
+        {t('job.refunded')}
+      </AppText>
     </MessageView>
   );
 }
 
 /** Shows a job that is queued, running, failed or cancelled. */
 export function JobStatusView(props: JobStatusViewProps): ReactNode {
-  return isJobPending(props.job) ? <PendingJobView {...props} /> : <StoppedJobView {...props} />;
+  const { t } = useTranslation('backtests');
+  const { job, onRunAgain, isRestarting } = props;
+  if (isJobPending(job)) return <PendingJobView {...props} />;
+
+  const runAgainButton = onRunAgain && (
+    <ActionButton
+      label={t('job.runAgain')}
+      requiresNetwork
+      isBusy={isRestarting}
+      onPress={onRunAgain}
+    />
+  );
+  return job.error ? (
+    <FailedJobView error={new CallError(job.error.code, job.error.message)}>
+      {runAgainButton}
+    </FailedJobView>
+  ) : (
+    <MessageView icon="stop-circle-outline" title={t('job.cancelled')}>
+      {runAgainButton}
+    </MessageView>
+  );
 }

@@ -2,7 +2,7 @@ import { useLocalSearchParams, useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActionButton, RemoteView, ScreenFrame } from '@/shared/components';
+import { ActionButton, AppText, RemoteView, ScreenFrame } from '@/shared/components';
 
 import { ExportAction } from '../components/ExportAction';
 import { MissingResultView } from '../components/MissingResultView';
@@ -26,11 +26,16 @@ export function BacktestScreen(): ReactNode {
       headerActions={<ExportAction backtest={data} />}
       footer={
         hasTrades && (
-          <ActionButton
-            icon="dice-multiple-outline"
-            label={t('luck')}
-            onPress={() => router.push(`/luck/${id}`)}
-          />
+          <>
+            <ActionButton
+              icon="dice-multiple-outline"
+              label={t('luck')}
+              onPress={() => router.push(`/luck/${id}`)}
+            />
+            <AppText variant="caption" tone="muted" className="-my-1 text-center">
+              {t('luckHint')}
+            </AppText>
+          </>
         )
       }
     >

@@ -12,7 +12,7 @@ import {
 import { getDayNumber } from '@candlewright/core/market';
 import type { Metrics, NetMetrics } from '@candlewright/core/metrics';
 
-import { formatReturn, formatWholeRupees, formatWinRate } from './result-format';
+import { formatReturn, formatWholeRupees } from './result-format';
 
 export interface Figure {
   label: string;
@@ -31,7 +31,7 @@ export function listGrossFigures(metrics: Metrics, t: TFunction<'backtests'>): F
     createReturnFigure(t('gross.totalPnl'), metrics.totalPnlPct),
     { label: t('gross.maxDrawdown'), value: formatPercent(metrics.maxDrawdownPct) },
     { label: t('gross.trades'), value: formatCount(metrics.trades) },
-    { label: t('gross.winRate'), value: formatWinRate(metrics.winRate) },
+    { label: t('gross.winRate'), value: formatPercent(metrics.winRate, { decimals: 1 }) },
     {
       label: t('gross.winsAndLosses'),
       value: `${formatCount(metrics.wins)} / ${formatCount(metrics.losses)}`,

@@ -6,10 +6,6 @@ export function formatReturn(returnPct: number | null): string {
   return formatPercent(returnPct, { signed: true });
 }
 
-export function formatWinRate(winRate: number | null): string {
-  return formatPercent(winRate, { decimals: 1 });
-}
-
 export function formatWholePnl(pnl: number | null): string {
   return formatRupees(pnl, { decimals: 0, signed: true });
 }

@@ -19,10 +19,10 @@ type ChartedTrade = Pick<Trade, 'entryTime' | 'entryPrice' | 'exitTime' | 'holdB
 
 /** More candles than this are too thin to read on a phone. */
 const MAX_HELD_BARS = 80;
-const BARS_BEFORE_ENTRY = 20;
+const BARS_BEFORE_ENTRY = 30;
 const BARS_AFTER_EXIT = 8;
 const INTRADAY_MARGIN_DAYS = 4;
-const DAILY_MARGIN_DAYS = 35;
+const DAILY_MARGIN_DAYS = 50;
 /** Allows for a closing price outside its bar's range, and for another broker's candles. */
 const PRICE_TOLERANCE = 0.02;
 

@@ -1,6 +1,10 @@
 export { createBacktestFunctions } from './backtest-functions';
 export { BACKTEST_JOB } from './backtest-job';
-export { listNamedInstrumentIds, loadSimulationMarket } from './load-simulation-market';
+export {
+  listNamedInstrumentIds,
+  type LoadedMarket,
+  loadSimulationMarket,
+} from './load-simulation-market';
 export { planCandleRequests } from './plan-candle-requests';
 export { readStrategy } from './read-strategy';
 export { deleteStrategyBacktests } from './result-store';

@@ -54,17 +54,20 @@ export function getLatestBacktestReference(
   return db.collection(COLLECTIONS.latestBacktests).doc(`${userId}_${strategyId}`);
 }
 
+/** Also deletes the luck checks of those backtests. */
 export async function deleteStrategyBacktests(
   db: Firestore,
   userId: string,
   strategyId: string,
 ): Promise<void> {
-  const { docs } = await db
-    .collection(COLLECTIONS.backtests)
-    .where('userId', '==', userId)
-    .where('strategyId', '==', strategyId)
-    .select()
-    .get();
-  await pMap(docs, ({ ref }) => db.recursiveDelete(ref), { concurrency: DELETIONS_IN_FLIGHT });
+  for (const collection of [COLLECTIONS.backtests, COLLECTIONS.luckChecks]) {
+    const { docs } = await db
+      .collection(collection)
+      .where('userId', '==', userId)
+      .where('strategyId', '==', strategyId)
+      .select()
+      .get();
+    await pMap(docs, ({ ref }) => db.recursiveDelete(ref), { concurrency: DELETIONS_IN_FLIGHT });
+  }
   await getLatestBacktestReference(db, userId, strategyId).delete();
 }

@@ -34,7 +34,7 @@ function RunCard({
   const router = useRouter();
   const { net, isIncomplete } = backtest.summary;
   return (
-    <Panel className="flex-1 gap-0.5" onPress={() => router.push(`/backtests/${backtest.id}`)}>
+    <Panel className="flex-1 gap-0.5 px-3" onPress={() => router.push(`/backtests/${backtest.id}`)}>
       <AppText variant="label" tone={tone}>
         {label}
       </AppText>

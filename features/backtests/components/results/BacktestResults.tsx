@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { FeedLabel } from '@/features/instruments';
 import { ActionButton, Expander, Notice, Panel, ValueRow } from '@/shared/components';
 import type { FinishedBacktest } from '@candlewright/core/backtests';
 import type { InstrumentId } from '@candlewright/core/market';
@@ -85,7 +84,6 @@ export function BacktestResults({ backtest }: { backtest: FinishedBacktest }): R
         <SettingsSection backtest={backtest} />
       </View>
       <InstrumentTable backtest={backtest} onOpenInstrument={openInstrument} />
-      <FeedLabel source={backtest.source} asOf={backtest.asOf} />
     </>
   );
 }

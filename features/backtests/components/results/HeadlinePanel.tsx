@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 
 import { AppText, Panel } from '@/shared/components';
 import type { FinishedBacktest } from '@candlewright/core/backtests';
+import { BROKER_NAMES } from '@candlewright/core/market';
 
 import { createReturnFigure } from '../../services/result-figures';
-import { formatWholePnl, formatWholeRupees } from '../../services/result-format';
+import { formatDateRange, formatWholePnl, formatWholeRupees } from '../../services/result-format';
 import { FigureGrid } from '../FigureGrid';
 import { HeadlineFigure } from '../HeadlineFigure';
 
 export function HeadlinePanel({ backtest }: { backtest: FinishedBacktest }): ReactNode {
   const { t } = useTranslation('backtests');
-  const { net, metrics } = backtest.summary;
+  const { net, metrics, coverage } = backtest.summary;
   const hasNextOpenReturn = net.nextOpenReturnPct !== null;
   const comparisons = [
     createReturnFigure(t('headline.buyAndHold'), net.buyAndHoldReturnPct),
@@ -32,6 +33,14 @@ export function HeadlinePanel({ backtest }: { backtest: FinishedBacktest }): Rea
       {hasNextOpenReturn && metrics.trades > 0 && (
         <AppText variant="caption" tone="muted">
           {t('headline.nextOpenHint')}
+        </AppText>
+      )}
+      {coverage && (
+        <AppText variant="caption" tone="muted" className="text-[12px] leading-[16px]">
+          {t('headline.source', {
+            broker: BROKER_NAMES[backtest.source.broker],
+            dates: formatDateRange(coverage),
+          })}
         </AppText>
       )}
     </Panel>

@@ -2,21 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { AppText, getSignTone, ListRow } from '@/shared/components';
+import { AppText, getSignTone } from '@/shared/components';
 import { mergeClasses } from '@/shared/utils/merge-classes';
 import type { DateRange, InstrumentResult } from '@candlewright/core/backtests';
-import { formatCount } from '@candlewright/core/format';
+import { formatCount, formatPercent } from '@candlewright/core/format';
 
-import { formatDateRange, formatReturn, formatWinRate } from '../../services/result-format';
+import { formatDateRange, formatReturn } from '../../services/result-format';
 import { formatResultName, hasShortHistory } from '../../services/result-notes';
 import type { ResultSort } from '../../services/sort-results';
 
 export const WIDTH_CLASS_BY_COLUMN: Record<ResultSort['column'], string> = {
-  name: 'w-[37%]',
-  trades: 'w-[16%]',
-  winRate: 'w-[22%]',
-  pnl: 'w-[25%]',
+  name: 'w-[36%]',
+  trades: 'w-[17%]',
+  winRate: 'w-[18%]',
+  pnl: 'w-[29%]',
 };
+
+const ROW_CLASS = 'min-h-12 justify-center border-t border-divider py-2';
 
 interface InstrumentRowProps {
   result: InstrumentResult;
@@ -28,10 +30,21 @@ export function InstrumentRow({ result, requestedRange, onPress }: InstrumentRow
   const { t } = useTranslation('backtests');
   const { metrics, coverage, noDataReason } = result;
   const name = formatResultName(result);
-  if (!coverage) return <ListRow title={name} subtitle={noDataReason} />;
+  if (!coverage) {
+    return (
+      <View accessible className={ROW_CLASS}>
+        <AppText variant="label" className="font-semibold">
+          {name}
+        </AppText>
+        <AppText variant="caption" tone="muted">
+          {noDataReason}
+        </AppText>
+      </View>
+    );
+  }
 
   const total = formatCount(metrics.trades);
-  const winRate = formatWinRate(metrics.winRate);
+  const winRate = formatPercent(metrics.winRate, { decimals: 0 });
   const pnl = formatReturn(metrics.trades > 0 ? metrics.totalPnlPct : null);
   const cells = [
     { column: 'trades', text: total, tone: 'muted' },
@@ -48,7 +61,7 @@ export function InstrumentRow({ result, requestedRange, onPress }: InstrumentRow
         trades: t('tradeCount', { count: metrics.trades, total }),
       })}
       onPress={onPress}
-      className="min-h-12 justify-center border-t border-divider py-2 active:opacity-60"
+      className={mergeClasses(ROW_CLASS, 'active:opacity-60')}
     >
       <View className="flex-row items-center">
         <AppText

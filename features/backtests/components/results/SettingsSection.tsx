@@ -5,13 +5,12 @@ import { View } from 'react-native';
 import { RulesSummary } from '@/features/conditions';
 import { Expander, ValueRow } from '@/shared/components';
 import type { FinishedBacktest } from '@candlewright/core/backtests';
-import { formatCount, formatDateTime } from '@candlewright/core/format';
+import { formatDateTime } from '@candlewright/core/format';
 
-import { formatDateRange, formatWholeRupees } from '../../services/result-format';
+import { formatWholeRupees } from '../../services/result-format';
 
 export function SettingsSection({ backtest }: { backtest: FinishedBacktest }): ReactNode {
   const { t } = useTranslation('backtests');
-  const { coverage } = backtest.summary;
   return (
     <Expander
       title={t('settings.title')}
@@ -21,12 +20,6 @@ export function SettingsSection({ backtest }: { backtest: FinishedBacktest }): R
       <View className="h-px bg-divider" />
       <ValueRow label={t('settings.capital')} value={formatWholeRupees(backtest.capital)} />
       <ValueRow label={t('settings.slippage')} value={`${backtest.slippagePct}%`} />
-      {coverage && (
-        <>
-          <ValueRow label={t('settings.coverage')} value={formatDateRange(coverage)} />
-          <ValueRow label={t('settings.barCount')} value={formatCount(coverage.barCount)} />
-        </>
-      )}
     </Expander>
   );
 }
