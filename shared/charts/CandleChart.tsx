@@ -59,9 +59,9 @@ export function CandleChart({
   const [scrubX, setScrubX] = useState<number | null>(null);
   const lastIndex = candles.time.length - 1;
   const formatTime = (time: number): string => formatPointTime(time, isIntraday(timeframe));
-  // Four prices share one row, which has no room for their rupee signs.
+  // Four prices share one row, which has no room for rupee signs or for decimals that are always 0.
   const formatBarePrice = (price: number): string =>
-    formatNumber(price, { decimals: getPriceDecimals(tickSize) });
+    formatNumber(price, { decimals: Number.isInteger(tickSize) ? 0 : getPriceDecimals(tickSize) });
   const lastPriceLabel = showsLastPrice ? formatBarePrice(candles.close[lastIndex]) : undefined;
   const geometry = useMemo(() => {
     if (width === 0 || candles.time.length === 0) return null;

@@ -25,9 +25,9 @@ export function ChartReadout({
       <AppText variant="caption" tone="muted" isNumeric numberOfLines={1}>
         {caption}
       </AppText>
-      <View className="flex-row gap-2">
+      <View className="flex-row flex-wrap gap-x-2 gap-y-1">
         {items.map(({ label, value, tone, swatchColor }) => (
-          <View key={label} accessible className="shrink grow">
+          <View key={label} accessible className="max-w-full grow">
             <View className="flex-row items-center gap-1">
               {swatchColor ? (
                 <View className="h-2 w-2 rounded-full" style={{ backgroundColor: swatchColor }} />
@@ -41,7 +41,7 @@ export function ChartReadout({
                 {label}
               </AppText>
             </View>
-            <AppText variant="label" tone={tone} isNumeric numberOfLines={1} adjustsFontSizeToFit>
+            <AppText variant="label" tone={tone} isNumeric>
               {value}
             </AppText>
           </View>

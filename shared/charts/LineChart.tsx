@@ -22,6 +22,8 @@ interface LineChartProps {
   times: readonly number[];
   values: readonly number[];
   formatValue: (value: number) => string;
+  /** Follows each label of the value axis, such as `%`. */
+  axisSuffix?: string;
   isIntraday?: boolean;
   /** Drawn as a dashed line, such as the starting capital. */
   baseline?: number;
@@ -72,6 +74,7 @@ export function LineChart({
   times,
   values,
   formatValue,
+  axisSuffix,
   isIntraday = false,
   baseline,
   comparison,
@@ -86,11 +89,11 @@ export function LineChart({
   const geometry = useMemo(() => {
     if (width === 0 || times.length === 0) return null;
     return computeLineGeometry(
-      { times, values, comparisonValues, drawdowns, baseline, isIntraday },
+      { times, values, comparisonValues, drawdowns, baseline, isIntraday, axisSuffix },
       width,
       height,
     );
-  }, [times, values, comparisonValues, drawdowns, baseline, isIntraday, width, height]);
+  }, [times, values, comparisonValues, drawdowns, baseline, isIntraday, axisSuffix, width, height]);
   if (times.length === 0) return <EmptyChart height={height} />;
 
   const lastIndex = times.length - 1;

@@ -1,7 +1,9 @@
 import { scaleLinear } from 'd3-scale';
 import { area, line } from 'd3-shape';
+import { range } from 'es-toolkit';
 
 import { formatPercent } from '@candlewright/core/format';
+import { DAY_MS } from '@candlewright/core/market';
 
 import { type AxesGeometry, TIME_AXIS_HEIGHT } from './chart-layout';
 import { createTimeTicks } from './time-axis';
@@ -25,6 +27,7 @@ interface LineData {
   drawdowns?: readonly number[];
   baseline?: number;
   isIntraday: boolean;
+  axisSuffix?: string;
 }
 
 interface SeriesPaths {
@@ -57,7 +60,7 @@ function buildPaths(
 
 /** `data` must hold at least one point. */
 export function computeLineGeometry(data: LineData, width: number, height: number): LineGeometry {
-  const { times, values, comparisonValues, baseline, isIntraday } = data;
+  const { times, values, comparisonValues, baseline, isIntraday, axisSuffix = '' } = data;
   const depths = data.drawdowns?.map(Math.abs);
   const plotHeight = height - TIME_AXIS_HEIGHT;
   const drawdownTop = plotHeight * (1 - DRAWDOWN_PANE_RATIO);
@@ -65,7 +68,10 @@ export function computeLineGeometry(data: LineData, width: number, height: numbe
 
   const extent = findExtent([...values, ...(comparisonValues ?? []), baseline ?? values[0]]);
   const valueScale = createValueScale(extent, PADDING, valueBottom);
-  const valueTicks = createValueTicks(valueScale, 4);
+  const valueTicks = createValueTicks(valueScale, 4).map((tick) => ({
+    ...tick,
+    label: tick.label + axisSuffix,
+  }));
 
   const [, maxDepth] = findExtent([0, ...(depths ?? [])]);
   const depthScale = scaleLinear([0, maxDepth || 1], [drawdownTop, plotHeight - PADDING / 2]);
@@ -84,11 +90,14 @@ export function computeLineGeometry(data: LineData, width: number, height: numbe
   const offsets = isIntraday ? times.map((_time, index) => index) : times;
   const xScale = scaleLinear(findExtent(offsets), [PADDING / 2, plotWidth - PADDING / 2]);
   const positions = new Float64Array(offsets.map((offset) => xScale(offset)));
+  // A thinned curve can have no point for months, so dates are labelled from the calendar.
+  const axisTimes = isIntraday ? times : range(times[0], times[times.length - 1] + 1, DAY_MS);
+  const axisPositions = isIntraday ? positions : axisTimes.map((time) => xScale(time));
   return {
     plotWidth,
     plotHeight,
     valueTicks,
-    timeTicks: createTimeTicks(times, positions, plotWidth),
+    timeTicks: createTimeTicks(axisTimes, axisPositions, plotWidth),
     positions,
     valueScale,
     valuePaths: buildPaths(values, positions, valueScale, valueBottom + PADDING),

@@ -1,16 +1,16 @@
 import { formatDate, formatDateTime, formatExchangeTime } from '@candlewright/core/format';
 import {
+  DAY_MS,
   findLowerBound,
   getDayNumber,
   getMinuteOfDay,
   getWeekday,
-  toExchangeDate,
 } from '@candlewright/core/market';
 
 import { type AxisTick, estimateLabelWidth } from './value-axis';
 
 const MINUTES_PER_DAY = 1440;
-const MIN_TICK_SPACING = 52;
+const MIN_TICK_SPACING = 44;
 
 interface TickInterval {
   /** Returns a number that changes whenever a new interval starts. */
@@ -21,8 +21,8 @@ interface TickInterval {
 }
 
 function getMonthNumber(time: number): number {
-  const [year, month] = toExchangeDate(time).split('-').map(Number);
-  return year * 12 + month - 1;
+  const date = new Date(getDayNumber(time) * DAY_MS);
+  return date.getUTCFullYear() * 12 + date.getUTCMonth();
 }
 
 function createYearInterval(yearCount: number): TickInterval {
@@ -36,13 +36,14 @@ const DAY_INTERVAL: TickInterval = { getPeriod: getDayNumber, pattern: 'd MMM' }
 
 /** From shortest to longest. d3's time scale cannot be used: it knows only local time and UTC. */
 const TICK_INTERVALS: readonly TickInterval[] = [
-  ...[1, 5, 15, 30, 60, 120, 240].map((minuteCount) => ({
+  ...[1, 5, 15, 30, 60, 120, 240, 360].map((minuteCount) => ({
     getPeriod: (time: number) =>
       Math.floor((getDayNumber(time) * MINUTES_PER_DAY + getMinuteOfDay(time)) / minuteCount),
     pattern: 'HH:mm',
     parent: DAY_INTERVAL,
   })),
   DAY_INTERVAL,
+  { getPeriod: (time) => Math.floor(getDayNumber(time) / 3), pattern: 'd MMM' },
   { getPeriod: (time) => getDayNumber(time) - getWeekday(time), pattern: 'd MMM' },
   ...[1, 2, 3, 6].map((monthCount) => ({
     getPeriod: (time: number) => Math.floor(getMonthNumber(time) / monthCount),
@@ -91,8 +92,7 @@ export function createTimeTicks(
   positions: ArrayLike<number>,
   width: number,
 ): AxisTick[] {
-  // Up to twice as many as fit, since dropping every other label still leaves an even axis.
-  const maxCount = (2 * width) / MIN_TICK_SPACING;
+  const maxCount = Math.floor(width / MIN_TICK_SPACING);
   for (const interval of TICK_INTERVALS) {
     const indexes = findPeriodStarts(interval, times, maxCount);
     if (!indexes) continue;
