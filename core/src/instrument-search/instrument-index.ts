@@ -16,6 +16,7 @@ export interface SearchEntry {
   instrument: Instrument;
   symbolKey: string;
   nameKey: string;
+  nameWords: string[];
   /** The symbol, contract month and name. */
   keywords: string;
 }
@@ -30,8 +31,9 @@ export interface InstrumentIndex {
 function createSearchEntry(instrument: Instrument): SearchEntry {
   const { id, symbol, name } = instrument;
   const nameKey = toSearchKey(name);
+  const nameWords = name.split(' ').map(toSearchKey);
   const keywords = `${toSearchKey(formatInstrumentId(id))} ${nameKey}`;
-  return { instrument, symbolKey: toSearchKey(symbol), nameKey, keywords };
+  return { instrument, symbolKey: toSearchKey(symbol), nameKey, nameWords, keywords };
 }
 
 /** Sorts and normalizes once, so that each search is a single pass of string comparisons. */

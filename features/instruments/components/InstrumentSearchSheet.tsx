@@ -1,5 +1,6 @@
-import { type ReactNode, useMemo, useState } from 'react';
+import { type ReactNode, type Ref, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 
 import {
   BottomSheet,
@@ -31,9 +32,10 @@ interface InstrumentSearchProps {
 
 function InstrumentSearch({
   index,
+  inputRef,
   isForTrading = false,
   onSelect,
-}: InstrumentSearchProps & { index: InstrumentIndex }): ReactNode {
+}: InstrumentSearchProps & { index: InstrumentIndex; inputRef: Ref<TextInput> }): ReactNode {
   const { t } = useTranslation('instruments');
   const [query, setQuery] = useState('');
   const [selectedType, setSelectedType] = useState<InstrumentType | null>(null);
@@ -52,7 +54,7 @@ function InstrumentSearch({
   return (
     <>
       <SearchField
-        autoFocus
+        ref={inputRef}
         label={t('search.label')}
         value={query}
         onChangeText={setQuery}
@@ -87,6 +89,7 @@ export function InstrumentSearchSheet({
 }: InstrumentSearchSheetProps): ReactNode {
   const { t } = useTranslation('instruments');
   const indexSource = useInstrumentIndex();
+  const inputRef = useRef<TextInput>(null);
 
   function selectInstrument(instrument: Instrument): void {
     onSelect(instrument);
@@ -94,10 +97,21 @@ export function InstrumentSearchSheet({
   }
 
   return (
-    <BottomSheet isOpen={isOpen} title={t('search.title')} isScrollable={false} onClose={onClose}>
+    <BottomSheet
+      isOpen={isOpen}
+      title={t('search.title')}
+      isScrollable={false}
+      onOpened={() => inputRef.current?.focus()}
+      onClose={onClose}
+    >
       <RemoteView source={indexSource}>
         {(index) => (
-          <InstrumentSearch index={index} isForTrading={isForTrading} onSelect={selectInstrument} />
+          <InstrumentSearch
+            index={index}
+            inputRef={inputRef}
+            isForTrading={isForTrading}
+            onSelect={selectInstrument}
+          />
         )}
       </RemoteView>
     </BottomSheet>

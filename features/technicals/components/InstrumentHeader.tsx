@@ -6,8 +6,10 @@ import { DayChange, FeedLabel, type QuoteBatch, useCalendars } from '@/features/
 import { AppText } from '@/shared/components';
 import { useNow } from '@/shared/hooks/useNow';
 import { getMarketSchedule, getNextOpenTime, isMarketOpen } from '@candlewright/core/calendar';
-import { formatExchangeTime, formatInstrumentId, formatPrice } from '@candlewright/core/format';
-import type { Instrument } from '@candlewright/core/market';
+import { formatDate, formatExchangeTime } from '@candlewright/core/format';
+import { type Instrument, parseExchangeDate } from '@candlewright/core/market';
+
+import { formatLastPrice } from './format-last-price';
 
 /** A younger price is covered by the verdict's own source and age. */
 const DELAYED_QUOTE_AGE_MS = 20_000;
@@ -21,26 +23,25 @@ export function InstrumentHeader({ instrument, quoteBatch }: InstrumentHeaderPro
   const { t } = useTranslation('technicals');
   const now = useNow(5000);
   const schedule = getMarketSchedule(useCalendars(), instrument);
-  const { id, name, exchange, tickSize } = instrument;
+  const { id, symbol, name, type, exchange, expiry, tickSize } = instrument;
   const quote = quoteBatch?.quotes.get(id);
   return (
     <View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <AppText role="heading" variant="title" className="shrink">
-          {formatInstrumentId(id)}
-        </AppText>
-        <AppText variant="title" isNumeric testID="last-price">
-          {formatPrice(quote?.lastPrice ?? null, tickSize)}
-        </AppText>
-      </View>
-      <View className="flex-row justify-between gap-3">
-        <AppText
-          variant="caption"
-          tone="muted"
-          numberOfLines={1}
-          className="flex-1"
-        >{`${exchange} · ${name}`}</AppText>
-        <DayChange quote={quote} tickSize={tickSize} />
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+            {symbol}
+          </AppText>
+          <AppText variant="caption" tone="muted" numberOfLines={1}>
+            {`${exchange} · ${expiry ? formatDate(parseExchangeDate(expiry)) : name}`}
+          </AppText>
+        </View>
+        <View className="items-end">
+          <AppText variant="title" isNumeric>
+            {formatLastPrice(instrument, quote?.lastPrice ?? null)}
+          </AppText>
+          <DayChange quote={quote} tickSize={type === 'index' ? undefined : tickSize} />
+        </View>
       </View>
       {quoteBatch && now - quoteBatch.asOf > DELAYED_QUOTE_AGE_MS && (
         <FeedLabel source={quoteBatch.source} asOf={quoteBatch.asOf} />

@@ -5,8 +5,10 @@ import { DayChange, useInstruments } from '@/features/instruments';
 import { AppText, ChipScroller } from '@/shared/components';
 import { mergeClasses } from '@/shared/utils/merge-classes';
 import type { Quote } from '@candlewright/core/brokers';
-import { formatInstrumentId, formatPrice, MISSING_VALUE } from '@candlewright/core/format';
+import { formatInstrumentId, MISSING_VALUE } from '@candlewright/core/format';
 import type { InstrumentId } from '@candlewright/core/market';
+
+import { formatLastPrice } from './format-last-price';
 
 interface StarredInstrumentsProps {
   starredIds: readonly InstrumentId[];
@@ -48,9 +50,7 @@ export function StarredInstruments({
             </AppText>
             <View className="flex-row gap-2">
               <AppText variant="caption" tone="muted" isNumeric>
-                {instrument && quote
-                  ? formatPrice(quote.lastPrice, instrument.tickSize)
-                  : MISSING_VALUE}
+                {instrument && quote ? formatLastPrice(instrument, quote.lastPrice) : MISSING_VALUE}
               </AppText>
               {quote && <DayChange quote={quote} />}
             </View>

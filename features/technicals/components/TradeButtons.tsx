@@ -4,14 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { ActionButton } from '@/shared/components';
-import { type InstrumentId, sideSchema } from '@candlewright/core/market';
+import type { InstrumentId } from '@candlewright/core/market';
+
+/** Ordered as on the gauge. */
+const SIDES = ['sell', 'buy'] as const;
 
 export function TradeButtons({ instrumentId }: { instrumentId: InstrumentId }): ReactNode {
   const { t } = useTranslation();
   const router = useRouter();
   return (
     <View className="flex-row gap-3">
-      {sideSchema.options.map((side) => (
+      {SIDES.map((side) => (
         <ActionButton
           key={side}
           variant={side}

@@ -1,4 +1,5 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { useCallQuery } from '@/shared/hooks/useCallQuery';
 import type { RemoteData } from '@/shared/hooks/useSubscription';
@@ -14,15 +15,20 @@ interface TechnicalsSource extends RemoteData<Technicals> {
 }
 
 export function useTechnicals(selection: TechnicalsSelection): TechnicalsSource {
+  // Without data, each poll would replace the error and its button with a spinner.
+  const [isPolling, setIsPolling] = useState(false);
   const { data, error, refetch, isPlaceholderData, isPaused } = useCallQuery(
     getTechnicalsCall,
     selection,
     {
       staleTime: POLL_INTERVAL_MS,
-      pollIntervalMs: POLL_INTERVAL_MS,
+      pollIntervalMs: isPolling ? POLL_INTERVAL_MS : undefined,
       placeholderData: keepPreviousData,
     },
   );
+  const hasData = data !== undefined;
+  if (isPolling !== hasData) setIsPolling(hasData);
+
   // Offline, the previous selection's verdict would otherwise stay on screen indefinitely.
   return {
     data: isPlaceholderData && isPaused ? undefined : data,

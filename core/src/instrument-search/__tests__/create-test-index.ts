@@ -26,6 +26,7 @@ export function createTestIndex() {
     createInstrument('NSE:INFY', 'INFOSYS LIMITED'),
     createInstrument('NSE:GOLDIAM', 'Goldiam International'),
     createInstrument('NSE:BAJAJ-AUTO', 'Bajaj Auto'),
+    createInstrument('NSE:BHARTIARTL', 'Bharti Airtel'),
     createInstrument('NSE:AURUM', 'Gold Star Mining'),
     createInstrument('NSE:ADGM', 'Deccan Gold Mines'),
     createInstrument('NSE:JISLJALEQS', 'Jain Irrigation'),

@@ -39,9 +39,13 @@ test('a month narrows a future to one contract', () => {
 });
 
 test('a blank query lists every instrument', () => {
-  expect(searchIds('  ')).toHaveLength(15);
+  expect(searchIds('  ')).toHaveLength(16);
 });
 
 test('a query is text, not a pattern', () => {
   expect(searchIds('T.*')).toEqual([]);
+});
+
+test('the start of a word ranks above the middle of one', () => {
+  expect(searchIds('ir')).toEqual(['NSE:JISLDVREQS', 'NSE:JISLJALEQS', 'NSE:BHARTIARTL']);
 });
