@@ -13,6 +13,7 @@ import type { InstrumentMaster } from '../market-data';
 /** Resolves ids as a strategy states them to today's contracts and their hours. */
 export interface MarketDirectory {
   findContract: (instrumentId: InstrumentId) => Instrument | undefined;
+  findNearestContract: (instrumentId: InstrumentId) => Instrument | undefined;
   getSchedule: (instrumentId: InstrumentId) => MarketSchedule;
 }
 
@@ -29,7 +30,7 @@ export function createMarketDirectory(
   const getSchedule = memoize((instrumentId: InstrumentId) =>
     getMarketSchedule(calendars, findContract(instrumentId) ?? parseInstrumentId(instrumentId)),
   );
-  return { findContract, getSchedule };
+  return { findContract, findNearestContract: master.findNearestContract, getSchedule };
 }
 
 export function listSchedules(rules: StrategyRules, directory: MarketDirectory): MarketSchedule[] {

@@ -3,7 +3,6 @@ import type { Signal } from '@candlewright/core/deployments';
 import { createEvaluator } from '@candlewright/core/evaluation';
 import {
   type Candles,
-  type Instrument,
   type InstrumentId,
   parseExchangeDate,
   sliceCandlesByTime,
@@ -31,47 +30,55 @@ export interface Advance {
   hasBacklog: boolean;
 }
 
-function buildMarket({
-  asOf,
-  directory,
-  dueInstruments,
-  outcomes,
-}: LoadedCheck): Pick<Advance, 'failures'> & { market: SimulationMarket } {
+function collectCandles({ outcomes }: LoadedCheck): Map<string, Candles> {
   const candlesBySeries = new Map<string, Candles>();
-  const contracts = new Map<InstrumentId, Instrument>();
+  for (const [{ request }, outcome] of outcomes) {
+    if (outcome instanceof CallError) continue;
+    // A shared load can start earlier than this deployment's own history.
+    const candles =
+      outcome.request.from === request.from
+        ? outcome.candles
+        : sliceCandlesByTime(outcome.candles, parseExchangeDate(request.from), Infinity);
+    candlesBySeries.set(`${request.instrumentId}/${request.timeframe}`, candles);
+  }
+  return candlesBySeries;
+}
+
+function collectFailures({ dueInstruments, outcomes }: LoadedCheck): Advance['failures'] {
   const failures = new Map<InstrumentId, CallError>();
   for (const { instrumentId, needs } of dueInstruments) {
-    for (const need of needs) {
-      const { request } = need;
-      const outcome = outcomes.get(need);
-      if (outcome instanceof CallError) {
-        failures.set(instrumentId, outcome);
-      } else if (outcome) {
-        // A shared load can start earlier than this deployment's own history.
-        const candles =
-          outcome.request.from === request.from
-            ? outcome.candles
-            : sliceCandlesByTime(outcome.candles, parseExchangeDate(request.from), Infinity);
-        candlesBySeries.set(`${request.instrumentId}/${request.timeframe}`, candles);
-        if (request.instrumentId === instrumentId) contracts.set(instrumentId, outcome.instrument);
-      }
-    }
+    const error = needs
+      .map((need) => outcomes.get(need))
+      .find((outcome) => outcome instanceof CallError);
+    if (error) failures.set(instrumentId, error);
   }
-  const market: SimulationMarket = {
+  return failures;
+}
+
+function buildMarket(check: LoadedCheck, failures: Advance['failures']): SimulationMarket {
+  const { asOf, directory, dueInstruments } = check;
+  const candlesBySeries = collectCandles(check);
+  const dueIds = new Set(dueInstruments.map(({ instrumentId }) => instrumentId));
+  return {
     asOf,
     getSchedule: directory.getSchedule,
     getCandles: (instrumentId, timeframe) => candlesBySeries.get(`${instrumentId}/${timeframe}`),
-    getContract: (instrumentId) =>
-      failures.has(instrumentId) ? undefined : contracts.get(instrumentId),
+    getContract(instrumentId) {
+      if (!dueIds.has(instrumentId)) return undefined;
+      const contract = directory.findContract(instrumentId);
+      // An expired contract has no candles. Its successor lets a trade left open on it end.
+      if (!contract) return directory.findNearestContract(instrumentId);
+      return failures.has(instrumentId) ? undefined : contract;
+    },
   };
-  return { market, failures };
 }
 
 /** Runs the backtest's simulator over the candles that the deployment has not processed. */
 export function advanceDeployment(check: LoadedCheck, now: number): Advance {
   const { deployment } = check;
   const { rules, capital, runningSince } = deployment;
-  const { market: fullMarket, failures } = buildMarket(check);
+  const failures = collectFailures(check);
+  const fullMarket = buildMarket(check, failures);
   const initialState = rescaleAfterSplits(deployment.simulation, rules, fullMarket);
 
   function advanceUntil(asOf: number): Pick<Advance, 'simulation' | 'signals'> {

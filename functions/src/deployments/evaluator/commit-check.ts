@@ -1,7 +1,6 @@
 import type { Deployment, EntrySignal, Signal } from '@candlewright/core/deployments';
 import type { PushPayload } from '@candlewright/core/notifications';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
-import * as logger from 'firebase-functions/logger';
 
 import { isWriteConflict } from '../../platform';
 import { getSignalReference } from '../deployment-store';
@@ -38,7 +37,6 @@ export async function commitCheck(
     return true;
   } catch (error) {
     if (!isWriteConflict(error)) throw error;
-    logger.info('Discarded a check after a write conflict', { deploymentId: snapshot.id });
     return false;
   }
 }

@@ -1,3 +1,4 @@
+import { SETTLE_DELAY_MS } from '@candlewright/core/bars';
 import type { Deployment } from '@candlewright/core/deployments';
 import { MINUTE_MS } from '@candlewright/core/market';
 import { COLLECTIONS } from '@candlewright/core/storage';
@@ -5,7 +6,6 @@ import { delay } from 'es-toolkit';
 
 import type { ServerContext } from '../../platform';
 
-import { SETTLE_DELAY_MS } from './check-times';
 import { createEvaluationJobs } from './evaluation-job';
 import { loadChecks } from './load-checks';
 

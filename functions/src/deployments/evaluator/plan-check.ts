@@ -1,3 +1,4 @@
+import { getLatestCloseTime, SETTLE_DELAY_MS } from '@candlewright/core/bars';
 import { type Deployment, isRunning } from '@candlewright/core/deployments';
 import {
   compareTimeframes,
@@ -10,8 +11,6 @@ import {
 import { listNamedInstrumentIds } from '../../backtests';
 import type { CandleRequest } from '../../market-data';
 import type { MarketDirectory } from '../market-directory';
-
-import { getLatestCloseTime, SETTLE_DELAY_MS } from './check-times';
 
 export interface CandleNeed {
   request: CandleRequest;
