@@ -12,3 +12,9 @@ jest.mock(
 );
 // expo-router's test helper installs this incomplete mock. The real module runs under Jest.
 jest.mock('react-native-reanimated/mock', () => jest.requireActual('react-native-reanimated'));
+// On Android, importing this package requires its native modules.
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
