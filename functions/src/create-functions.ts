@@ -3,6 +3,7 @@ import { BACKTEST_JOB, createBacktestFunctions } from './backtests';
 import { createBrokerLinkFunctions } from './broker-links';
 import { createDeploymentFunctions } from './deployments';
 import { createJobFunctions } from './jobs';
+import { createLuckFunctions, LUCK_JOB } from './luck';
 import { createMarketDataFunctions } from './market-data';
 import { createOrderFunctions } from './orders';
 import type { ServerContext } from './platform';
@@ -20,8 +21,9 @@ export function createFunctions(context: ServerContext): Record<string, unknown>
     ...createOrderFunctions(context),
     ...createPortfolioFunctions(context),
     ...createBacktestFunctions(context),
+    ...createLuckFunctions(context),
     ...createDeploymentFunctions(context),
     ...createScanFunctions(context),
-    ...createJobFunctions(context, [BACKTEST_JOB, SCAN_JOB]),
+    ...createJobFunctions(context, [BACKTEST_JOB, LUCK_JOB, SCAN_JOB]),
   };
 }

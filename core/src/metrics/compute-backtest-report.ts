@@ -3,6 +3,7 @@ import { compact, countBy, groupBy, keyBy, mapValues, sumBy } from 'es-toolkit';
 import type { InstrumentId } from '../market';
 import {
   prepareBacktest,
+  type PreparedBacktest,
   simulateBacktest,
   type SimulationMarket,
   SKIP_REASONS,
@@ -72,18 +73,14 @@ function sumSkippedEntries(rows: readonly BacktestRow[]): SkipCounts {
   return totals;
 }
 
-/**
- * Runs a backtest, from candles to every metric. Throws a `CallError` for an instrument that
- * cannot be traded, and for too many trades.
- */
-export function computeBacktestReport({
-  rules,
-  market,
-  startTime,
-  ...settings
-}: BacktestInput): BacktestReport {
+/** Simulates `prepared` and computes every metric. Throws a `CallError` for too many trades. */
+export function computePreparedReport(
+  prepared: PreparedBacktest,
+  market: SimulationMarket,
+  settings: BacktestSettings,
+): BacktestReport {
+  const { rules } = prepared;
   const { capital } = settings;
-  const prepared = prepareBacktest(rules, market, startTime);
   const {
     trades: closedTrades,
     skipCounts,
@@ -139,4 +136,17 @@ export function computeBacktestReport({
     noTradeCause: trades.length === 0 ? findNoTradeCause(prepared, market, rows) : null,
   };
   return { summary, rows, trades, netCurve, grossCurve, instrumentCurves, days };
+}
+
+/**
+ * Runs a backtest, from candles to every metric. Throws a `CallError` for an instrument that
+ * cannot be traded, and for too many trades.
+ */
+export function computeBacktestReport({
+  rules,
+  market,
+  startTime,
+  ...settings
+}: BacktestInput): BacktestReport {
+  return computePreparedReport(prepareBacktest(rules, market, startTime), market, settings);
 }

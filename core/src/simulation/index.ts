@@ -8,11 +8,8 @@ export {
 export * from './advance-simulation';
 export type { ExpiryRecord } from './contract-rolls';
 export { calculateStopPrice, calculateTargetPrice } from './exit-levels';
-export {
-  listEntryBarIndices,
-  type PreparedInstrument,
-  type SimulationMarket,
-} from './prepare-instrument';
+export * from './isolated-trades';
+export type { PreparedInstrument, SimulationMarket } from './prepare-instrument';
 export * from './simulate-backtest';
 export {
   createSimulationState,

@@ -34,6 +34,10 @@ function findEarliestIndex(sortKeys: Float64Array): number {
   return earliestIndex;
 }
 
+export function isContractExpiring({ deadline, time }: EntryCandidate): boolean {
+  return deadline !== null && deadline.time <= time;
+}
+
 /**
  * The one event loop behind backtests and deployments. Advances `state` in place to `endTime`,
  * taking events in time order: exits first, then entries in the order of `instruments`.
@@ -54,13 +58,12 @@ export function runSimulation(
   });
 
   function attemptEntry(run: InstrumentRun, candidate: EntryCandidate): void {
-    const { time, price, deadline } = candidate;
+    const { time, price } = candidate;
     const unitValue = price * run.instrument.lotSize;
     const quantity = calculateQuantity(rules.sizing, capital, unitValue);
-    const skipReason =
-      deadline && deadline.time <= time
-        ? 'contractExpiring'
-        : account.findSkipReason(run.state, quantity * unitValue, time);
+    const skipReason = isContractExpiring(candidate)
+      ? 'contractExpiring'
+      : account.findSkipReason(run.state, quantity * unitValue, time);
     if (skipReason) {
       listener.onSkip(run, candidate, skipReason);
     } else {

@@ -1,0 +1,11 @@
+export { computeBaseline } from './baseline';
+export { calculateBeatenPct } from './chance';
+export { computeLuckResult } from './compute-luck-result';
+export { BEST_TRADE_COUNT } from './dependence';
+export * from './level-grid';
+export * from './luck-check';
+export type * from './luck-result';
+export { FULL_RUN_COUNT } from './random-runs';
+export { MIN_RESAMPLED_DAYS } from './resampling';
+export { IN_SAMPLE_PCT, simulateCell } from './sensitivity';
+export * from './verdict';

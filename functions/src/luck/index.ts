@@ -1,0 +1,2 @@
+export { createLuckFunctions } from './luck-functions';
+export { LUCK_JOB } from './luck-job';
