@@ -107,7 +107,7 @@ function ValueEditor(props: OperandEditorProps<number | IndicatorRef>): ReactNod
       <View className="flex-row flex-wrap gap-x-2 gap-y-3">
         <OperandSelect
           label={label}
-          className={hasOneField(operand) ? 'w-28 grow-[8]' : 'w-full'}
+          className={hasOneField(operand) && !onRemove ? 'w-28 grow-[8]' : 'w-full'}
           value={isIndicatorRef(operand) ? listings[operand.key].name : t('list.number')}
           timeframe={timeframe}
           listings={listings}

@@ -33,7 +33,10 @@ function ConnectiveBar({ group, path, editor }: GroupProps): ReactNode {
   return (
     <ChoiceBar
       label={t('editor.match')}
-      choices={CONNECTIVES.map((value) => ({ value, label: t(`editor.${value}`) }))}
+      choices={CONNECTIVES.map((value) => ({
+        value,
+        label: t(path.length === 0 ? `editor.${value}` : `editor.nested.${value}`),
+      }))}
       value={group.op}
       onChange={(op) => editor.replaceGroup(path, { ...group, op })}
     />
@@ -52,7 +55,8 @@ function AddButtons({ group, path, editor }: GroupProps): ReactNode {
         icon="plus"
         variant={isRoot ? 'secondary' : 'text'}
         className={isRoot ? 'grow' : undefined}
-        label={t(isRoot ? 'editor.addCondition' : 'editor.addToGroup')}
+        label={t(isRoot ? 'editor.addCondition' : 'editor.nested.add')}
+        accessibilityLabel={isRoot ? undefined : t('editor.addToGroup')}
         onPress={() => editor.addRow(newPath)}
       />
       {editor.allowsGroups && group.items.length > 0 && newPath.length < MAX_GROUP_DEPTH && (
