@@ -52,9 +52,13 @@ export function InstrumentPicker({
     () =>
       searchInstruments(index, query)
         .filter(({ type }) => !isStocksOnly || type === 'equity')
+        // What cannot be picked is listed only for someone who searches or filters for it.
+        .filter((instrument) => query !== '' || filter !== null || isSelectable(instrument))
         .filter((instrument) => !filter || filter.matches(instrument)),
     [index, query, filter, isStocksOnly],
   );
+  // With the keyboard open, a small screen needs that row for the matches.
+  const showsBaskets = query === '' || filter?.kind === 'basket';
   const areAllSelected = matches.every(({ id }) => selectedIdSet.has(id));
 
   function addInstruments(
@@ -106,7 +110,7 @@ export function InstrumentPicker({
       </View>
       <View className="-mt-1 flex-1">
         <MemoizedPickerFilters
-          baskets={baskets.data}
+          baskets={showsBaskets ? baskets.data : undefined}
           selectedIds={selectedIds}
           isStocksOnly={isStocksOnly}
           activeFilter={filter}

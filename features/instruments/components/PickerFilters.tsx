@@ -1,4 +1,3 @@
-import { sortBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -8,6 +7,7 @@ import type { Instrument, InstrumentId } from '@candlewright/core/market';
 import type { Basket } from '@candlewright/core/market-data';
 
 const TRADABLE_TYPES = ['equity', 'commodityFuture', 'currencyFuture'] as const;
+const NUMERIC_COLLATOR = new Intl.Collator('en', { numeric: true });
 
 export interface PickerFilter {
   kind: 'selection' | 'type' | 'basket';
@@ -24,6 +24,11 @@ export function createSelectionFilter(selectedIds: readonly InstrumentId[]): Pic
 function createBasketFilter(basket: Basket): PickerFilter {
   const idSet = new Set(basket.instruments);
   return { kind: 'basket', key: `basket:${basket.id}`, matches: ({ id }) => idSet.has(id) };
+}
+
+/** Indices come before sectors, and Nifty 50 before Nifty 100. */
+function compareBaskets(left: Basket, right: Basket): number {
+  return NUMERIC_COLLATOR.compare(`${left.kind} ${left.name}`, `${right.kind} ${right.name}`);
 }
 
 interface PickerFiltersProps {
@@ -59,9 +64,9 @@ export function PickerFilters({
     t('picker.selectedFilter', { count: selectedIds.length }),
     createSelectionFilter(selectedIds),
   );
-  const basketChips = sortBy(baskets, ['kind']).map((basket) =>
-    renderChip(basket.name, createBasketFilter(basket)),
-  );
+  const basketChips = [...baskets]
+    .sort(compareBaskets)
+    .map((basket) => renderChip(basket.name, createBasketFilter(basket)));
   if (isStocksOnly)
     return (
       <ChipScroller>

@@ -29,7 +29,7 @@ export function InstrumentHeader({ instrument, quoteBatch }: InstrumentHeaderPro
     <View>
       <View className="flex-row gap-3">
         <View className="flex-1">
-          <AppText role="heading" variant="title" numberOfLines={1} adjustsFontSizeToFit>
+          <AppText role="heading" variant="title" className="text-[20px] leading-[32px]">
             {symbol}
           </AppText>
           <AppText variant="caption" tone="muted" numberOfLines={1}>
