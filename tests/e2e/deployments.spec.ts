@@ -99,7 +99,7 @@ test(
     await signIn(page, user, `/deployments/${deploymentId}`);
     await evaluateMinute(100);
     await evaluateMinute(100, 105);
-    await expect(getButton(page, /YANKEELOGI.*₹103\.95\s*Stop now/s)).toBeVisible();
+    await expect(getButton(page, /YANKEELOGI.*₹103\.95\s*Current stop/s)).toBeVisible();
 
     await evaluateMinute(105, 103.74);
     await page.getByRole('radio', { name: 'Closed' }).click();

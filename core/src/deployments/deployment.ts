@@ -74,7 +74,11 @@ export const deploymentSchema = z.object({
   endedAt: z.number().nullable(),
   /** Fixed when deploying, so that running totals such as OBV do not shift. */
   history: z.array(historySpanSchema),
-  simulation: simulationStateSchema,
+  /** Stored as JSON text, which Firestore encodes far faster than hundreds of nested fields. */
+  simulation: z
+    .string()
+    .transform((json): unknown => JSON.parse(json))
+    .pipe(simulationStateSchema),
   closedTradeCount: z.int(),
   /** Of the closed trades, in rupees after charges and slippage. */
   netPnl: z.number(),

@@ -10,9 +10,10 @@ import {
   type Deployment,
   isRunning,
   listOpenTrades,
+  type SignalHolding,
 } from '@candlewright/core/deployments';
 import { formatInstrumentId } from '@candlewright/core/format';
-import { MINUTE_MS } from '@candlewright/core/market';
+import { DAY_MS, MINUTE_MS } from '@candlewright/core/market';
 
 import { formatRecentTime } from '../services/signal-text';
 
@@ -65,10 +66,25 @@ function IssueNotice({
   );
 }
 
+/** A day after a deployment has ended, only trades that the user holds are worth a warning. */
+function hasUnwatchedStops(
+  { id, state, simulation, endedAt }: Deployment,
+  holdings: readonly SignalHolding[],
+  now: number,
+): boolean {
+  if (isRunning(state) || listOpenTrades(simulation).length === 0) return false;
+  if (endedAt === null || now - endedAt < DAY_MS) return true;
+  return holdings.some(({ deploymentId, exitSignalId }) => deploymentId === id && !exitSignalId);
+}
+
 /** When the deployment last checked, or why it could not. */
-export function CheckStatus({ deployment, now }: CheckStatusProps): ReactNode {
+export function CheckStatus({
+  deployment,
+  holdings,
+  now,
+}: CheckStatusProps & { holdings: readonly SignalHolding[] }): ReactNode {
   const { t } = useTranslation('deployments');
-  const { state, issue, nextCheckAt, simulation } = deployment;
+  const { state, issue, nextCheckAt } = deployment;
   if (isRunning(state) && issue)
     return <IssueNotice deployment={deployment} issue={issue} now={now} />;
   if (isRunning(state) && nextCheckAt !== null && now - nextCheckAt > MAX_CHECK_DELAY_MS) {
@@ -84,7 +100,7 @@ export function CheckStatus({ deployment, now }: CheckStatusProps): ReactNode {
       <AppText variant="caption" tone="muted">
         {describeChecks(t, deployment, now)}
       </AppText>
-      {!isRunning(state) && listOpenTrades(simulation).length > 0 && (
+      {hasUnwatchedStops(deployment, holdings, now) && (
         <Notice kind="warning" message={t('detail.unwatched')} />
       )}
     </>

@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { z } from 'zod';
 
 import { NotificationPrompt } from '@/features/account';
@@ -17,7 +18,6 @@ import {
   FieldFrame,
   FormTextField,
   Notice,
-  Panel,
   ScreenFrame,
 } from '@/shared/components';
 import { useCall } from '@/shared/hooks/useCall';
@@ -110,7 +110,7 @@ export function DeployForm({
 
   return (
     <ScreenFrame title={t('deploy.title')} subtitle={strategy.name} footer={footer}>
-      <Panel>
+      <View className="gap-3 pb-2">
         <ChoiceBar
           label={t('deploy.mode')}
           choices={MODES.map((value) => ({ value, label: t(`modes.${value}`) }))}
@@ -118,7 +118,7 @@ export function DeployForm({
           onChange={changeMode}
         />
         <AppText tone="muted">{t(`deploy.explanations.${mode}`)}</AppText>
-      </Panel>
+      </View>
       {isPaperOnly && (
         <Notice kind={isLive ? 'warning' : 'info'} message={t('deploy.overnightShort')} />
       )}
@@ -133,7 +133,7 @@ export function DeployForm({
           }}
         />
       )}
-      <Panel>
+      <View className="gap-3 pb-2">
         <FormTextField
           control={control}
           name="capital"
@@ -148,23 +148,21 @@ export function DeployForm({
             capital={deployFormSchema.shape.capital.safeParse(capitalText).data}
           />
         )}
-      </Panel>
-      <Panel>
-        <FieldFrame
+      </View>
+      <FieldFrame
+        label={t('deploy.validity')}
+        hint={
+          accessEndsAt < validUntil
+            ? t('deploy.planEndsFirst', { date: formatDate(accessEndsAt) })
+            : t('deploy.validUntil', { date: formatDate(validUntil) })
+        }
+      >
+        <DayCountBar
           label={t('deploy.validity')}
-          hint={
-            accessEndsAt < validUntil
-              ? t('deploy.planEndsFirst', { date: formatDate(accessEndsAt) })
-              : t('deploy.validUntil', { date: formatDate(validUntil) })
-          }
-        >
-          <DayCountBar
-            label={t('deploy.validity')}
-            value={validityDays}
-            onChange={(dayCount) => setValue('validityDays', dayCount)}
-          />
-        </FieldFrame>
-      </Panel>
+          value={validityDays}
+          onChange={(dayCount) => setValue('validityDays', dayCount)}
+        />
+      </FieldFrame>
       <NotificationPrompt />
       <AppText variant="caption" tone="muted">
         {t('stopIsAlert')}

@@ -34,7 +34,7 @@ const MAX_CARD_SIGNALS = 3;
 
 function Figure({ label, value, tone }: { label: string; value: string; tone?: Tone }): ReactNode {
   return (
-    <View className="grow">
+    <View className="min-w-[28%] grow">
       <AppText variant="caption" tone="muted">
         {label}
       </AppText>
@@ -111,7 +111,7 @@ export function DeploymentCard({ deployment, holdings, now }: DeploymentCardProp
           <Figure label={t('figures.closed')} value={formatCount(closedTradeCount)} />
         </View>
       </Pressable>
-      <CheckStatus deployment={deployment} now={now} />
+      <CheckStatus deployment={deployment} holdings={holdings} now={now} />
       <EndWarning deployment={deployment} now={now} />
       <UnexitedHoldings deploymentId={id} holdings={holdings} />
       {(endedAt ?? now) >= getDayStart(now) && <TodaySignals deploymentId={id} now={now} />}

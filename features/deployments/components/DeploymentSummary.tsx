@@ -2,9 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useUser } from '@/features/auth';
 import { AppText, getSignTone, Panel, ValueRow } from '@/shared/components';
 import { type Deployment, hasEnded } from '@candlewright/core/deployments';
-import { formatDateTime, formatRupees } from '@candlewright/core/format';
+import { formatDate, formatDateTime, formatRupees } from '@candlewright/core/format';
 
 import { useSignalHoldings } from '../hooks/useSignalHoldings';
 
@@ -22,6 +23,7 @@ export function DeploymentSummary({
 }): ReactNode {
   const { t } = useTranslation('deployments');
   const { data: holdings = [] } = useSignalHoldings();
+  const { accessEndsAt } = useUser();
   const { netPnl, closedTradeCount } = deployment;
   return (
     <>
@@ -46,7 +48,10 @@ export function DeploymentSummary({
         {!hasEnded(deployment.state) && (
           <ValueRow label={t('detail.validUntil')} value={formatDateTime(deployment.validUntil)} />
         )}
-        <CheckStatus deployment={deployment} now={now} />
+        {!hasEnded(deployment.state) && accessEndsAt < deployment.validUntil && (
+          <ValueRow label={t('detail.planEnds')} value={formatDate(accessEndsAt)} />
+        )}
+        <CheckStatus deployment={deployment} holdings={holdings} now={now} />
         <EndWarning deployment={deployment} now={now} />
       </Panel>
     </>

@@ -24,7 +24,7 @@ import {
   requireTradable,
 } from './deploy-checks';
 import { commitWithinLimit, requireFreeSlot } from './deployment-limit';
-import { getDeploymentReference } from './deployment-store';
+import { getDeploymentReference, serializeDeployment } from './deployment-store';
 import { requireFeedCapacity } from './feed-capacity';
 import { createMarketDirectory, isAnyMarketOpen, type MarketDirectory } from './market-directory';
 
@@ -135,7 +135,8 @@ export async function deployStrategy(
 
   const deployment = await buildDeployment(context, userId, request);
   await commitWithinLimit(context, userId, deploymentId, async (batch) => {
-    if (!(await isAlreadyDeployed(reference, userId))) batch.create(reference, deployment);
+    if (!(await isAlreadyDeployed(reference, userId)))
+      batch.create(reference, serializeDeployment(deployment));
   });
 
   const strategySnapshot = await db.collection(COLLECTIONS.strategies).doc(strategyId).get();

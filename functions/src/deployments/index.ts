@@ -1,4 +1,4 @@
 export { stopDeployments } from './change-deployment';
 export { createDeploymentFunctions } from './deployment-functions';
-export { dispatchEvaluation } from './evaluator/dispatch-evaluation';
+export { serializeDeployment } from './deployment-store';
 export { runEvaluationJob } from './evaluator/evaluation-job';

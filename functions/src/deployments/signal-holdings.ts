@@ -10,13 +10,13 @@ import { DAY_MS, getOppositeSide } from '@candlewright/core/market';
 import { type Order, summarizeSignalOrders } from '@candlewright/core/orders';
 import { type ExitOrder, getExitSide, paperPositionSchema } from '@candlewright/core/portfolio';
 import { COLLECTIONS } from '@candlewright/core/storage';
-import { orderBy } from 'es-toolkit';
+import { orderBy, uniq } from 'es-toolkit';
 
 import { rethrowAsCallError } from '../broker-links';
 import { listSignalOrders, readPortfolio, rescalePaperPositions } from '../orders';
 import type { ServerContext } from '../platform';
 
-import { getSignalReference } from './deployment-store';
+import { getSignalReference, readEndTimes } from './deployment-store';
 
 /** A broker can omit a holding while it settles, so its absence is final only after this long. */
 const SETTLEMENT_DELAY_MS = 7 * DAY_MS;
@@ -27,9 +27,15 @@ interface EntryBalance {
   quantity: number;
   workingExitQuantity: number;
   hasWorkingEntry: boolean;
+  /** When the trade or its deployment ended; Infinity while it is watched. */
+  endedAt: number;
 }
 
-function calculateBalance(entry: EntrySignal, orders: readonly Order[]): EntryBalance {
+function calculateBalance(
+  entry: EntrySignal,
+  orders: readonly Order[],
+  deploymentEndedAt?: number,
+): EntryBalance {
   const { filledQty, workingQty, standingOrder } = summarizeSignalOrders(orders, entry.id);
   const exitSummary = entry.exit && summarizeSignalOrders(orders, entry.exit.signalId);
   // An unresolved order may have filled, which the account's position decides.
@@ -42,6 +48,7 @@ function calculateBalance(entry: EntrySignal, orders: readonly Order[]): EntryBa
       Math.round((filledQty + unknownQuantity) * splitFactor) - (exitSummary?.filledQty ?? 0),
     workingExitQuantity: exitSummary?.workingQty ?? 0,
     hasWorkingEntry: workingQty > 0,
+    endedAt: entry.exit?.at ?? deploymentEndedAt ?? Infinity,
   };
 }
 
@@ -57,14 +64,20 @@ async function readBalances(
     .where('acted', '==', true)
     .where('isSettled', '==', false)
     .get();
-  const entries = orderBy(
-    docs.map((snapshot) => entrySignalSchema.parse(snapshot.data())),
-    ['at'],
-    ['desc'],
-  );
+  const entries = docs.map((snapshot) => entrySignalSchema.parse(snapshot.data()));
   const signalIds = entries.flatMap(({ id, exit }) => (exit ? [id, exit.signalId] : [id]));
-  const orders = await listSignalOrders(db, userId, signalIds);
-  return entries.map((entry) => calculateBalance(entry, orders));
+  const [orders, endTimes] = await Promise.all([
+    listSignalOrders(db, userId, signalIds),
+    readEndTimes(
+      db,
+      uniq(entries.filter(({ exit }) => !exit).map(({ deploymentId }) => deploymentId)),
+    ),
+  ]);
+  const balances = entries.map((entry) =>
+    calculateBalance(entry, orders, endTimes.get(entry.deploymentId)),
+  );
+  // A sale made elsewhere is taken to close the trade that ended first.
+  return orderBy(balances, ['endedAt', ({ entry }) => entry.at], ['desc', 'desc']);
 }
 
 async function readPaperExits(
@@ -137,9 +150,9 @@ async function markSettled(
   holdings: readonly SignalHolding[],
 ): Promise<void> {
   const heldEntryIds = new Set(holdings.map(({ entrySignalId }) => entrySignalId));
-  const settledBalances = balances.filter(({ entry: { id, exit }, quantity, hasWorkingEntry }) => {
-    if (!exit || hasWorkingEntry || heldEntryIds.has(id)) return false;
-    return quantity <= 0 || clock.now() - exit.at > SETTLEMENT_DELAY_MS;
+  const settledBalances = balances.filter(({ entry, quantity, hasWorkingEntry, endedAt }) => {
+    if (endedAt === Infinity || hasWorkingEntry || heldEntryIds.has(entry.id)) return false;
+    return quantity <= 0 || clock.now() - endedAt > SETTLEMENT_DELAY_MS;
   });
   await Promise.all(
     settledBalances.map(({ entry }) =>

@@ -6,6 +6,7 @@ import {
   listSignalHoldingsCall,
   recordSignalCall,
   type Signal,
+  stopDeploymentCall,
 } from '@candlewright/core/deployments';
 import { placeOrderCall, syncOrdersCall } from '@candlewright/core/orders';
 
@@ -105,6 +106,17 @@ describe('on paper', () => {
     await expect(recordSignal(await evaluateNextSignal(deploymentId))).rejects.toMatchObject(
       buildRefusal('conflict', 'nothing to record'),
     );
+  });
+
+  it('counts a sale by hand against a stopped deployment’s shares first', async () => {
+    await recordSignal(entry);
+    await server.scriptMinutes([100, 97]);
+    const stoppedId = await trader.deployStrategy();
+    await recordSignal(await evaluateNextSignal(stoppedId));
+    await server.callAs(trader.userId, stopDeploymentCall, { deploymentId: stoppedId });
+    await placeOrder({ side: 'sell', qty: 10, paper: true });
+    const exit = await evaluateNextSignal(deploymentId);
+    expect(await listHoldings()).toMatchObject([{ exitSignalId: exit.id, quantity: 10 }]);
   });
 
   it('refuses an entry whose trade has ended', async () => {

@@ -78,6 +78,8 @@ beforeAll(async () => {
     server.clock.advanceBy(gapMinutes * MINUTE_MS);
     await Promise.all([server.evaluateAfter(0), isDoubled && server.evaluateAfter(0)]);
   }
+  // The rate limiter runs on the system clock, where a day's requests would hold up the backtests.
+  await server.db.recursiveDelete(server.db.collection('rateLimits'));
 }, 300_000);
 afterAll(() => server.close());
 

@@ -3,7 +3,7 @@ import type { PushPayload } from '@candlewright/core/notifications';
 import type { DocumentSnapshot, Firestore } from 'firebase-admin/firestore';
 
 import { isWriteConflict } from '../../platform';
-import { getSignalReference } from '../deployment-store';
+import { getSignalReference, serializeDeployment } from '../deployment-store';
 
 export interface CheckResult {
   fields: Partial<Deployment>;
@@ -22,7 +22,7 @@ export async function commitCheck(
   { fields, signals }: CheckResult,
 ): Promise<boolean> {
   const batch = db.batch();
-  batch.update(snapshot.ref, fields, { lastUpdateTime: snapshot.updateTime });
+  batch.update(snapshot.ref, serializeDeployment(fields), { lastUpdateTime: snapshot.updateTime });
   for (const signal of signals) {
     batch.create(getSignalReference(db, signal.id), signal);
     if (signal.kind !== 'exit') continue;
