@@ -21,7 +21,11 @@ export async function enforceUserRateLimit(
   const now = clock.now();
   const minute = Math.floor(now / MINUTE_MS);
   const reference = db.collection(COLLECTIONS.rateLimits).doc(`user_${userId}_${name}`);
-  await updateAtomically(reference, (current) => {
+  await updateAtomically(reference, async (current) => {
+    // Deleting an account removes its counters, so this stops the ID tokens that outlive it.
+    if (!current && !(await db.collection(COLLECTIONS.users).doc(userId).get()).exists) {
+      throw new CallError('unauthenticated', 'This account has been deleted.');
+    }
     const callCount = current?.minute === minute ? Number(current.callCount) + 1 : 1;
     if (callCount > callsPerMinute) {
       throw new CallError('rateLimited', 'Too many requests. Wait a minute and try again.');
