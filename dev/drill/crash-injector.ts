@@ -1,8 +1,12 @@
+import { EventEmitter } from 'node:events';
+
 export type CrashPoint = 'beforeBrokerCall' | 'afterBrokerCall';
 
 export interface CrashInjector {
-  /** Resolves when the handler that sends the order of `ticketKey` has crashed. */
-  scheduleCrash: (ticketKey: string, point: CrashPoint) => Promise<void>;
+  /** The handler that sends the order of `ticketKey` crashes at `point`. */
+  scheduleCrash: (ticketKey: string, point: CrashPoint) => void;
+  /** Resolves at the next crash for `ticketKey`, if there is one. */
+  waitForCrash: (ticketKey: string) => Promise<undefined>;
   restoreFetch: () => void;
 }
 
@@ -12,23 +16,24 @@ export interface CrashInjector {
  */
 export function installCrashInjector(): CrashInjector {
   const originalFetch = globalThis.fetch;
-  const crashes = new Map<string, { point: CrashPoint; reportCrash: () => void }>();
+  const crashPoints = new Map<string, CrashPoint>();
+  const crashEvents = new EventEmitter();
 
   globalThis.fetch = async (input, init) => {
     const body = String(init?.body);
-    const entry = [...crashes].find(([ticketKey]) => body.includes(ticketKey));
-    if (!entry) return originalFetch(input, init);
+    const crash = [...crashPoints].find(([ticketKey]) => body.includes(ticketKey));
+    if (!crash) return originalFetch(input, init);
 
-    const [ticketKey, { point, reportCrash }] = entry;
-    crashes.delete(ticketKey);
+    const [ticketKey, point] = crash;
+    crashPoints.delete(ticketKey);
     if (point === 'afterBrokerCall') await Promise.allSettled([originalFetch(input, init)]);
-    reportCrash();
+    crashEvents.emit(ticketKey);
     return new Promise<never>(() => undefined);
   };
 
   return {
-    scheduleCrash: (ticketKey, point) =>
-      new Promise((reportCrash) => crashes.set(ticketKey, { point, reportCrash })),
+    scheduleCrash: (ticketKey, point) => crashPoints.set(ticketKey, point),
+    waitForCrash: (ticketKey) => new Promise((resolve) => crashEvents.once(ticketKey, resolve)),
     restoreFetch() {
       globalThis.fetch = originalFetch;
     },

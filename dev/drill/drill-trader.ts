@@ -68,12 +68,10 @@ export class DrillTrader {
     const { ticket, outcome, crashPoint, tokenExpiry } = plan;
     if (outcome) await control.queueOrderOutcomes({ ...account, outcomes: [outcome] });
     if (tokenExpiry === 'beforeOrder') await control.expireTokens(account);
+    if (crashPoint) this.crashInjector.scheduleCrash(ticket.key, crashPoint);
 
-    const crash = crashPoint ? [this.crashInjector.scheduleCrash(ticket.key, crashPoint)] : [];
-    const taps = (plan.isDoubleTapped ? [ticket, ticket] : [ticket]).map((tap) =>
-      this.submitTicket(tap),
-    );
-    const [firstReply] = await Promise.all(taps.map((tap) => Promise.race([tap, ...crash])));
+    const taps = plan.isDoubleTapped ? [ticket, ticket] : [ticket];
+    const [firstReply] = await Promise.all(taps.map((tap) => this.submitTicket(tap)));
     if (plan.isEditedAndRetried) await this.submitTicket({ ...ticket, qty: ticket.qty + 1 });
     const order = firstReply ?? (await this.submitTicket(ticket));
 
@@ -83,7 +81,10 @@ export class DrillTrader {
         .callAs(this.userId, cancelOrderCall, { orderId: order.id })
         .catch(ignoreRefusal);
     }
-    if (tokenExpiry) await this.linkAccount();
+    if (tokenExpiry) {
+      await this.linkAccount();
+      await this.submitTicket(ticket);
+    }
   }
 
   /** Fills the orders that still rest, without a postback, and lets the order book be read. */
@@ -105,9 +106,10 @@ export class DrillTrader {
   }
 
   private async submitTicket(ticket: CallInput<typeof placeOrderCall>): Promise<Order | undefined> {
-    const result = await this.server
-      .callAs(this.userId, placeOrderCall, ticket)
-      .catch(ignoreRefusal);
+    const result = await Promise.race([
+      this.server.callAs(this.userId, placeOrderCall, ticket).catch(ignoreRefusal),
+      this.crashInjector.waitForCrash(ticket.key),
+    ]);
     return result?.order;
   }
 }
