@@ -134,6 +134,7 @@ test('the last result is readable offline after only the strategy list was opene
   const strategy = await storeRsiStrategy(user.userId);
   const backtest = await runStackBacktest(user, strategy.id);
   await signIn(page, user, '/strategies');
+  await page.getByRole('radio', { name: 'Mine' }).click();
   await expect(getVisibleText(page, strategy.name)).toBeVisible();
   // The result's document and its curve are cached.
   await page.waitForFunction(

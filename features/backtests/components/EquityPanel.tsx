@@ -24,7 +24,12 @@ export function EquityPanel({ backtest, instrumentId }: EquityPanelProps): React
       <RemoteView source={useCurve(backtest, instrumentId)}>
         {(curve) => {
           const series = instrumentId
-            ? { label: t('equity.instrument'), values: toReturns(curve), formatValue: formatReturn }
+            ? {
+                label: t('equity.instrument'),
+                values: toReturns(curve),
+                formatValue: formatReturn,
+                axisSuffix: '%',
+              }
             : { label: t('equity.account'), values: curve.equity, formatValue: formatWholeRupees };
           return (
             <LineChart

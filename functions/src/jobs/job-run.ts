@@ -1,3 +1,5 @@
+import { setMaxListeners } from 'node:events';
+
 import type { Job } from '@candlewright/core/jobs';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
@@ -25,6 +27,9 @@ export function startJobRun(
   timeoutSignal: AbortSignal,
 ): ActiveJobRun {
   const controller = new AbortController();
+  const signal = AbortSignal.any([controller.signal, timeoutSignal]);
+  // Every queued broker request listens to it, which Node would report as a leak.
+  setMaxListeners(Infinity, signal);
   let progress = job.progress;
   let storedProgress = progress;
 
@@ -51,7 +56,7 @@ export function startJobRun(
 
   return {
     reference,
-    signal: AbortSignal.any([controller.signal, timeoutSignal]),
+    signal,
     commit,
     reportProgress(latestProgress) {
       progress = latestProgress;

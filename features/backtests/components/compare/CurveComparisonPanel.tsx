@@ -31,6 +31,7 @@ export function CurveComparisonPanel({
         values={laterReturns}
         comparison={{ label: t('compare.earlier'), values: earlierReturns }}
         baseline={0}
+        axisSuffix="%"
         formatValue={formatReturn}
         isIntraday={isIntraday(earlier.rules.timeframe) && isIntraday(later.rules.timeframe)}
       />
