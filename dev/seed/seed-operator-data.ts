@@ -1,15 +1,16 @@
 import { buildInstrumentId } from '@candlewright/core/market';
 import type { Basket } from '@candlewright/core/market-data';
 import { COLLECTIONS } from '@candlewright/core/storage';
+import { createBasket } from '@candlewright/functions/baskets';
 import { publishStartingSet } from '@candlewright/functions/operator';
 import type { ServerContext } from '@candlewright/functions/platform';
-import { groupBy, kebabCase } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
 import { SIMULATED_INDEX_BASKETS, SIMULATED_STOCKS } from '../simulated-broker/market/stock-list';
 
 function buildBasket(kind: Basket['kind'], name: string, symbols: string[]): Basket {
   const instruments = symbols.map((symbol) => buildInstrumentId({ exchange: 'NSE', symbol }));
-  return { id: kebabCase(name), kind, name, instruments };
+  return createBasket(kind, name, instruments);
 }
 
 /** Writes what an operator publishes, with the simulated market's sectors and indices. */

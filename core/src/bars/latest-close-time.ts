@@ -14,7 +14,10 @@ export function getLatestCloseTime(
 ): number {
   const getCloseTime = (tradeTime: number): number =>
     getBarCloseTime(getBarStart(tradeTime, timeframe, schedule), timeframe, schedule);
-  const session = schedule.getDay(time).sessions.findLast(({ openTime }) => openTime < time);
+  const session = schedule
+    .getDay(time)
+    .sessions.filter(({ openTime }) => openTime < time)
+    .at(-1);
   if (!session) return getCloseTime(getPreviousTradingDay(schedule, time).closeTime - 1);
 
   const lastTradeTime = Math.min(time, session.closeTime) - 1;

@@ -2,6 +2,7 @@ import { getMarketSchedule, type MarketSchedule } from '@candlewright/core/calen
 import { listDataRequirements } from '@candlewright/core/evaluation';
 import { type InstrumentId, parseInstrumentId } from '@candlewright/core/market';
 import {
+  type LiveInterval,
   packSnapshots,
   type ScanMatch,
   type ScannerRules,
@@ -20,10 +21,13 @@ import {
   loadIntradayCandles,
 } from './load-scan-candles';
 import { resolveUniverse } from './scan-store';
+import { requireSustainableRate } from './sustainable-rate';
 
 interface ScanOptions {
   signal: AbortSignal;
   reportProgress?: JobRun['reportProgress'];
+  /** Set for a live run, whose scanner or feed can have changed since it went live. */
+  intervalMin?: LiveInterval;
 }
 
 /** Runs one scan on the user's feed. Both a user's run and a live run come through here. */
@@ -31,7 +35,7 @@ export async function computeScanResult(
   context: ServerContext,
   userId: string,
   rules: ScannerRules,
-  { signal, reportProgress }: ScanOptions,
+  { signal, reportProgress, intervalMin }: ScanOptions,
 ): Promise<ScanResult> {
   const { universe, conditions, timeframe } = rules;
   const [feed, calendars, instrumentIds] = await Promise.all([
@@ -39,6 +43,7 @@ export async function computeScanResult(
     loadCalendars(context.db),
     resolveUniverse(context.db, universe),
   ]);
+  if (intervalMin) requireSustainableRate(feed, rules, instrumentIds, intervalMin);
   const master = await feed.loadInstruments();
   const getSchedule = (instrumentId: InstrumentId): MarketSchedule =>
     getMarketSchedule(

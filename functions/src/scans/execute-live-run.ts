@@ -149,11 +149,11 @@ async function readScannerOrStop(
 
 /** Scans with the scanner's current rules. A failure is stored, and leaves the matches as they were. */
 export async function executeLiveRun(context: ServerContext, run: LiveRun): Promise<void> {
-  const { userId, scannerId } = run.liveScan;
+  const { userId, scannerId, intervalMin } = run.liveScan;
   try {
     const scanner = await readScannerOrStop(context.db, run);
     const signal = AbortSignal.timeout(RUN_TIMEOUT_MS);
-    const result = await computeScanResult(context, userId, scanner, { signal });
+    const result = await computeScanResult(context, userId, scanner, { signal, intervalMin });
     const change = await commitResult(context.db, run, scanner, result);
     if (!change) return;
     await notifyUser(context, userId, {

@@ -1,47 +1,21 @@
 import { CallError, type CallRequest } from '@candlewright/core/calls';
-import { listDataRequirements } from '@candlewright/core/evaluation';
-import { type InstrumentId, isIntraday, MINUTES_PER_BAR } from '@candlewright/core/market';
 import { PLAN_LIMITS } from '@candlewright/core/plans';
 import {
   getLiveScanSchedule,
   getNextRunTime,
-  type LiveInterval,
   type LiveScan,
   liveScanSchema,
-  type ScannerRules,
   type startLiveScanCall,
 } from '@candlewright/core/scanners';
 import { COLLECTIONS } from '@candlewright/core/storage';
 import { FieldValue } from 'firebase-admin/firestore';
 
-import { type Feed, loadCalendars, openFeed } from '../market-data';
+import { loadCalendars, openFeed } from '../market-data';
 import { requireCurrentPlan } from '../plans';
 import { type ServerContext, updateAtomically } from '../platform';
 
 import { getLiveScanReference, readScanner, resolveUniverse } from './scan-store';
-
-/** Each new intraday bar costs one request per series. Day bars need only a batch of quotes. */
-function requireSustainableRate(
-  { capacity }: Feed,
-  { conditions, timeframe }: ScannerRules,
-  instrumentIds: readonly InstrumentId[],
-  intervalMin: LiveInterval,
-): void {
-  if (!isIntraday(timeframe)) return;
-  const requirements = listDataRequirements([conditions], timeframe, instrumentIds);
-  const requestCount = requirements.filter((requirement) =>
-    isIntraday(requirement.timeframe),
-  ).length;
-  if (
-    requestCount <=
-    capacity.requestsPerMinute * Math.max(intervalMin, MINUTES_PER_BAR[timeframe])
-  )
-    return;
-  throw new CallError(
-    'conflict',
-    `The price feed could not check ${instrumentIds.length} stocks every ${intervalMin} minutes. Choose a longer interval or fewer stocks.`,
-  );
-}
+import { requireSustainableRate } from './sustainable-rate';
 
 /** Throws `subscribe` unless the plan allows `scannerId` to be live beside the user's others. */
 async function requireFreeSlot(

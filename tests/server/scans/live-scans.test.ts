@@ -13,6 +13,8 @@ import { SIMULATED_STOCKS } from '../../../dev/simulated-broker';
 
 import { expectRefusal, type ScanServer, startScanServer } from './scan-support';
 
+const ALL_STOCK_IDS = SIMULATED_STOCKS.map(({ symbol }) => `NSE:${symbol}`);
+
 let server: ScanServer;
 let scannerId: string;
 
@@ -130,6 +132,15 @@ describe('after its first run', () => {
     expect(listPushBodies()).toEqual(['Now matching: TCS.']);
   });
 
+  test('an edit that the feed could not keep up with fails the run', async () => {
+    await server.db
+      .doc(`scanners/${scannerId}`)
+      .update({ timeframe: '5m', 'universe.value': ALL_STOCK_IDS });
+    await getLiveScanReference(server.db, server.userId, scannerId).update({ intervalMin: 5 });
+    await runScheduleAfter(15);
+    expect(await readLiveScan()).toMatchObject({ error: { code: 'conflict' } });
+  });
+
   test('it ends if the scanner no longer exists', async () => {
     await server.db.doc(`scanners/${scannerId}`).delete();
     await runScheduleAfter(15);
@@ -233,10 +244,9 @@ describe('going live', () => {
   });
 
   test('it is refused if the feed could not keep up', async () => {
-    const value = SIMULATED_STOCKS.map(({ symbol }) => `NSE:${symbol}`);
     const largeScannerId = await server.createScanner({
       timeframe: '5m',
-      universe: { kind: 'basket', value },
+      universe: { kind: 'basket', value: ALL_STOCK_IDS },
     });
     await expectRefusal(startLiveScan(largeScannerId, 5), 'conflict');
   });

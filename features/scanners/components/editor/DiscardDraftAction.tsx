@@ -14,7 +14,7 @@ export function DiscardDraftAction({ draftKey }: { draftKey: string }): ReactNod
   return (
     <View>
       <IconAction
-        icon="trash-can-outline"
+        icon="undo-variant"
         label={t('draft.discard')}
         onPress={() => setIsSheetOpen(true)}
       />
