@@ -114,7 +114,7 @@ export function ConditionComposer({
   }
   return (
     <>
-      <View className="gap-1 border-b border-divider pb-2">
+      <View className="gap-1 border-b border-divider pb-1 pt-2">
         <AppText variant="heading" numberOfLines={2}>
           {text}
         </AppText>
