@@ -76,8 +76,15 @@ export function createIndicatorRef(key: string): IndicatorRef {
  * Returns the canonical form: required parameters are filled in, `field` is present exactly when
  * the indicator has several outputs, and any other property that restates a default is absent.
  */
-export function normalizeCondition({ left, comparator, right }: Condition): Condition {
-  return { left: normalizeOperand(left), comparator, right: normalizeOperand(right) };
+export function normalizeCondition(
+  { left, comparator, right }: Condition,
+  inherited: InheritedContext = {},
+): Condition {
+  return {
+    left: normalizeOperand(left, inherited),
+    comparator,
+    right: normalizeOperand(right, inherited),
+  };
 }
 
 export function normalizeConditionItem(item: ConditionItem): ConditionItem {

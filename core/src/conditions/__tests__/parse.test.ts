@@ -130,10 +130,31 @@ describe('spellings', () => {
     ['time is before 2:30 pm', 'TimeOfDay < 14:30'],
     ['time after 12pm', 'TimeOfDay > 12:00'],
     ['weekday is fri', 'Weekday = Friday'],
+    ['price closes above 20 period ema', 'close > EMA(20)'],
+    ['cmp breaks below pdl', 'close crosses below PrevDayLow'],
+    ['close > 200-day moving average', 'close > SMA(200) on 1D'],
+    ['14 week rsi > 60', 'RSI(14) on 1W > 60'],
+    ['15 minute rsi(14) > 60', 'RSI(14) on 15m > 60'],
+    ['close < lower bollinger band(20,2)', 'close < BBands(20, 2).lower'],
+    ['close(0) higher than EMA(close,20,-1)', 'close > EMA(20)[1]'],
+    ['MACD(12,26,9,0) > 0', 'MACD(12, 26, 9) > 0'],
+    ['% change > 2', 'DayChange > 2'],
+    ['30 < rsi <= 70', '30 < RSI(14) and RSI(14) <= 70'],
+    ['ema 20 > ema 50 > ema 200', 'EMA(20) > EMA(50) and EMA(50) > EMA(200)'],
     ['bullish engulfing', 'BullishEngulfing > 0'],
     ['rsi between 40 and 60 && nr7', 'RSI(14) >= 40 and RSI(14) <= 60 and NarrowRange(7) > 0'],
   ])('%s reads as %s', (text, expected) => {
     expect(formatConditionGroup(readGroup(text))).toBe(expected);
+  });
+
+  test.each([
+    ['1D', 'Latest Close Greater than 1 day ago High', 'close > high[1]'],
+    ['1D', 'latest rsi(14) crossed above number 60', 'RSI(14) crosses above 60'],
+    ['1D', 'close > close 5 days ago', 'close > close[5]'],
+    ['5m', 'close > previous candle high', 'close > high[1]'],
+    ['5m', '[0] 5 minute close > [-1] 5 minute high', 'close on 5m > high[1] on 5m'],
+  ] as const)('on %s, %s reads as %s', (timeframe, text, expected) => {
+    expect(formatConditionGroup(readGroup(text, { timeframe }))).toBe(expected);
   });
 
   test('every name and alias of every indicator reads as that indicator, with each output', () => {

@@ -19,6 +19,7 @@ const SEED = 20_270_108;
 
 const FRAGMENTS =
   `close rsi macd bb time weekday sma max abs signal on of and or between crosses above is daily 1W 1m
+  upper day ago period minute previous candle [-1]
   ( ) [ ] [1] , . " “ % ₹ + - * / > = 14 0 1,000 2% 10:30 monday nifty constructor __proto__ İ 😀`.split(
     /\s+/,
   );

@@ -1,5 +1,6 @@
 import { isEqual } from 'es-toolkit';
 
+import type { OperandTimeframe } from '../../market';
 import {
   type Condition,
   type ConditionGroup,
@@ -22,14 +23,14 @@ import {
 import { isBoundedBy } from './extremes';
 import { getValueRange } from './value-range';
 
-export interface ImpossibleCondition {
+export interface ConditionWarning {
   path: ItemPath;
   message: string;
   /** The condition that was most likely meant. */
   fix?: Condition;
 }
 
-type Finding = Omit<ImpossibleCondition, 'path'>;
+export type Finding = Omit<ConditionWarning, 'path'>;
 
 function checkRanges({ greater, lesser, isStrict }: Inequality): Finding | undefined {
   const { max } = getValueRange(greater);
@@ -91,11 +92,18 @@ function dependsOn(group: ConditionGroup, path: ItemPath, otherPath: ItemPath): 
 /**
  * Finds the conditions that no candles can make true, alone or together with a condition that
  * their AND group requires. Reports only what it can prove, and skips invalid conditions.
+ * `timeframe` is the strategy's, which makes `high on 1D` the same operand as `high` on 1D.
  */
-export function findImpossibleConditions(root: ConditionGroup): ImpossibleCondition[] {
+export function findImpossibleConditions(
+  root: ConditionGroup,
+  timeframe?: OperandTimeframe,
+): ConditionWarning[] {
   const entries = listConditionEntries(root)
     .filter(({ condition }) => !findConditionProblem(condition))
-    .map(({ path, condition }) => ({ path, condition: normalizeCondition(condition) }))
+    .map(({ path, condition }) => ({
+      path,
+      condition: normalizeCondition(condition, { timeframe }),
+    }))
     .map((entry) => ({ ...entry, finding: checkCondition(entry.condition) }));
 
   return entries.flatMap(({ path, condition, finding }, index) => {

@@ -1,4 +1,5 @@
 import { findImpossibleConditions } from '../analysis/impossible-conditions';
+import { findLikelyMistakes } from '../analysis/likely-mistakes';
 import type { ConditionGroup, ConditionItem } from '../condition-tree';
 import { formatCondition } from '../format';
 import { normalizeConditionGroup } from '../normalize';
@@ -21,7 +22,7 @@ export interface RowReview {
   /** Present if the row parses. */
   item?: ConditionItem;
   error?: TextError;
-  /** Why the row, though valid, can never be true. */
+  /** Why the row, though valid, can never be true or is probably not what was meant. */
   warning?: string;
   /** The whole row with the likely correction of `error` or `warning`. */
   fixedText?: string;
@@ -62,7 +63,10 @@ export function reviewRows(
   options: ParseOptions = {},
 ): ReadonlyMap<RowDraft, RowReview> {
   const { resultsByRow, tree } = parseRows(draft, options);
-  const findings = findImpossibleConditions(tree);
+  const findings = [
+    ...findLikelyMistakes(tree),
+    ...findImpossibleConditions(tree, options.timeframe),
+  ];
   return new Map(
     listRowEntries(draft).map(({ row, path }): [RowDraft, RowReview] => {
       const { data: item, error } = resultsByRow.get(row) ?? {};

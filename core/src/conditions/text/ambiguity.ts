@@ -81,10 +81,28 @@ export function rejectAmbiguousPunctuation(tokens: readonly IToken[]): void {
 /** `200 EMA` is a period, but `2 ATR` is usually a multiple. */
 function rejectLeadingNumber(
   node: IndicatorNode,
-  { shortName, category }: IndicatorDefinition,
+  { key, shortName, category, parameters }: IndicatorDefinition,
 ): void {
-  const { leadingNumber, qualifiers } = node;
-  if (!leadingNumber || (category === 'average' && !qualifiers.args)) return;
+  const { leadingNumber, leadingUnit, qualifiers } = node;
+  if (!leadingNumber) return;
+  const isPeriod = leadingUnit ? parameters.length > 0 : category === 'average';
+  if (isPeriod && !qualifiers.args) return;
+  if (leadingUnit && (key === 'high' || key === 'low')) {
+    const extreme = formatOperand({
+      key: key === 'high' ? 'highest' : 'lowest',
+      params: [Number(leadingNumber.image)],
+      source: { key, params: [] },
+      timeframe: qualifiers.timeframe && readTimeframe(qualifiers.timeframe),
+    });
+    throw new ParseError(
+      `Write ${extreme}, and add [1] to leave out the latest bar`,
+      node,
+      extreme,
+    );
+  }
+  if (leadingUnit) {
+    throw new ParseError('A period goes in brackets after the name, like SMA(volume, 20)', node);
+  }
   const message = `Write ${leadingNumber.image} * ${shortName} to multiply. A period goes in brackets after the name`;
   throw new ParseError(message, node);
 }
@@ -113,6 +131,23 @@ function rejectFormingBar(
   throw new ParseError(message, node);
 }
 
+/** `Pivot on 1D` sounds like today's pivot, but the last closed day bar holds yesterday's. */
+function rejectExpiredLevel(
+  node: IndicatorNode,
+  { shortName, readsPreviousDay, outputs }: IndicatorDefinition,
+  options: ParseOptions,
+): void {
+  const token = node.qualifiers.timeframe;
+  if (!token || !options.timeframe || !readsPreviousDay || !outputs[0].isPriceScale) return;
+  const timeframe = readTimeframe(token);
+  if (isIntraday(timeframe) || timeframe === options.timeframe) return;
+  const message =
+    timeframe === '1D'
+      ? `${shortName} already comes from the previous day. Write it without a time frame`
+      : `${shortName} is for days only. Use high, low and close on ${timeframe}, like (high + low + close) on ${timeframe} / 3 for the pivot`;
+  throw new ParseError(message, node);
+}
+
 /** `200 DMA` counts days, but an intraday strategy would count its own bars. */
 function rejectIntradayDma(node: IndicatorNode, { timeframe }: ParseOptions): void {
   if (foldName(node.name.image) !== 'dma' || node.qualifiers.timeframe) return;
@@ -128,6 +163,7 @@ export function rejectAmbiguousIndicator(
 ): void {
   rejectLeadingNumber(node, definition);
   rejectOffsetAsPeriod(node, definition);
+  rejectExpiredLevel(node, definition, options);
   rejectFormingBar(node, definition, options);
   rejectIntradayDma(node, options);
   if (!node.qualifiers.output && !findMainOutput(definition)) {

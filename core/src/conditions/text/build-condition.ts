@@ -1,9 +1,16 @@
-import type { Condition, ConditionItem, Operand } from '../condition-tree';
+import {
+  type Condition,
+  type ConditionItem,
+  isIndicatorRef,
+  type Operand,
+} from '../condition-tree';
+import { formatOperand } from '../format';
 import { hasUnit } from '../indicator-ref';
 import { LIMIT_MESSAGES, MAX_CONDITION_LENGTH } from '../limits';
 import { findConditionProblem } from '../validation/condition-problems';
 
 import { type BuildContext, buildOperand, findPercentage } from './build-operand';
+import { appendSuggestion } from './nearest-name';
 import { inferPercentUnit, toFraction } from './percent-unit';
 import { readClockTime, readWeekday } from './read-literals';
 import type { ComparisonNode, SyntaxNode } from './syntax-tree';
@@ -29,6 +36,19 @@ function buildSide(node: SyntaxNode, otherNode: SyntaxNode, context: BuildContex
     }
   }
   return buildOperand(node, context);
+}
+
+/** In `MACD(5, 35, 5) > MACD.signal`, the right side would take the defaults, not 5, 35 and 5. */
+function rejectImplicitParams(node: SyntaxNode, operand: Operand, otherSide: Operand): void {
+  if (!isIndicatorRef(operand) || !isIndicatorRef(otherSide)) return;
+  if (operand.key !== otherSide.key || operand.params.length > 0) return;
+  const suggestion = formatOperand({ ...operand, params: otherSide.params });
+  if (suggestion === formatOperand(operand)) return;
+  throw new ParseError(
+    appendSuggestion('Give the settings on both sides', suggestion),
+    node,
+    suggestion,
+  );
 }
 
 function buildComparison(
@@ -64,9 +84,13 @@ export function buildConditionItem(node: SyntaxNode, context: BuildContext): Con
       ? buildComparison(node, context)
       : buildPatternCondition(node, context);
   const problem = findConditionProblem(condition, context.options.timeframe);
-  if (!problem) return condition;
-  throw new ParseError(
-    problem.message,
-    (problem.ref && context.rangesByRef.get(problem.ref)) ?? range,
-  );
+  if (problem) {
+    const problemRange = problem.ref && context.rangesByRef.get(problem.ref);
+    throw new ParseError(problem.message, problemRange ?? range);
+  }
+  if (node.kind === 'comparison') {
+    rejectImplicitParams(node.left, condition.left, condition.right);
+    rejectImplicitParams(node.right, condition.right, condition.left);
+  }
+  return condition;
 }

@@ -83,6 +83,24 @@ function buildArguments(
   return { params, source };
 }
 
+/**
+ * Reads a last argument of 0 or less as an offset, where no numeric parameter takes it:
+ * `close(-1)`, `EMA(close, 20, -1)`, `MACD(12, 26, 9, 0)`.
+ */
+function extractOffsetArgument(
+  ref: IndicatorRef,
+  { parameters, category }: IndicatorDefinition,
+): IndicatorRef {
+  const { params, offset = 0 } = ref;
+  const lastValue = params.at(-1);
+  if (lastValue === undefined || lastValue > 0) return ref;
+  const parameter = parameters.at(params.length - 1);
+  if (parameter && !parameter.choices) return ref;
+  // `Pivot(-1)` may count days, and `close(-1) on 1D` may count from the forming bar.
+  if (lastValue < 0 && (category === 'session' || ref.timeframe)) return ref;
+  return { ...ref, params: params.slice(0, -1), offset: offset - lastValue };
+}
+
 function buildIndicator(node: IndicatorNode, context: BuildContext): IndicatorRef {
   const definition = getIndicatorVocabulary().getValue(node.name.image);
   rejectAmbiguousIndicator(node, definition, context.options);
@@ -92,14 +110,21 @@ function buildIndicator(node: IndicatorNode, context: BuildContext): IndicatorRe
     throw new ParseError('This has its own time frame, so give it its own bars ago', node);
   }
   const { args = [], output } = node.qualifiers;
-  const ref: IndicatorRef = {
+  const options = {
+    ...context.options,
+    timeframe: selection.timeframe ?? context.options.timeframe,
+  };
+  const typedRef: IndicatorRef = {
     key: definition.key,
     ...(node.leadingNumber
       ? { params: [readNumber(node.leadingNumber)] }
-      : buildArguments(args, definition, context)),
+      : buildArguments(args, definition, { ...context, options })),
     field: output && getOutputVocabulary(definition).getValue(output.image).field,
     ...selection,
   };
+  // A choice such as `SMA` is stored as a number too, but is never an offset.
+  const endsWithName = args.at(-1)?.kind === 'indicator';
+  const ref = endsWithName ? typedRef : extractOffsetArgument(typedRef, definition);
   context.rangesByRef.set(ref, node);
   return ref;
 }

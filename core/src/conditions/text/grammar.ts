@@ -1,34 +1,37 @@
 import { EmbeddedActionsParser, type IToken, type TokenType } from 'chevrotain';
-import { once } from 'es-toolkit';
+import { isUndefined, omitBy, once } from 'es-toolkit';
 
-import {
-  type BinaryOperator,
-  type Comparator,
-  COMPARATORS,
-  type ConditionGroup,
-} from '../condition-tree';
+import { type Comparator, COMPARATORS, type ConditionGroup } from '../condition-tree';
 
 import { TOKEN_TYPES } from './lexer';
 import { createSyntaxError } from './syntax-errors';
-import type { Qualifiers, SyntaxNode } from './syntax-tree';
+import {
+  createArithmetic,
+  createComparison,
+  createLiteral,
+  type IndicatorNode,
+  joinComparisons,
+  type Qualifiers,
+  type SyntaxNode,
+} from './syntax-tree';
 import { joinRanges, ParseError, type TextRange } from './text-error';
 import { getTokenRange, isToken } from './token-utils';
 import * as Tokens from './tokens';
 
-function createLiteral(token: IToken): SyntaxNode {
-  return { kind: 'literal', token, ...getTokenRange(token) };
-}
+type LeadingPeriod = Pick<IndicatorNode, 'leadingNumber' | 'leadingUnit'> &
+  Pick<Qualifiers, 'timeframe'>;
 
-function createArithmetic(
-  left: SyntaxNode,
-  operator: BinaryOperator,
-  right: SyntaxNode,
-): SyntaxNode {
-  return { kind: 'arithmetic', left, operator, right, ...joinRanges(left, right) };
-}
+const CHAINABLE_COMPARATORS: readonly (readonly Comparator[])[] = [
+  ['gt', 'gte'],
+  ['lt', 'lte'],
+];
 
-function createComparison(left: SyntaxNode, comparator: Comparator, right: SyntaxNode): SyntaxNode {
-  return { kind: 'comparison', left, comparator, right, ...joinRanges(left, right) };
+function canChain(previous: Comparator, nextToken: IToken): boolean {
+  return CHAINABLE_COMPARATORS.some(
+    (set) =>
+      set.includes(previous) &&
+      isToken(nextToken, ...set.map((name) => Tokens.COMPARATOR_TOKENS[name])),
+  );
 }
 
 /** Rules are in order of precedence, loosest first. */
@@ -62,11 +65,34 @@ class ConditionParser extends EmbeddedActionsParser {
   private readonly comparison = this.RULE('comparison', (): SyntaxNode => {
     const left = this.SUBRULE(this.sum);
     return this.OR([
-      { ALT: () => createComparison(left, this.SUBRULE(this.comparator), this.SUBRULE2(this.sum)) },
+      { ALT: () => this.SUBRULE(this.comparisonChain, { ARGS: [left] }) },
       { ALT: () => this.SUBRULE(this.between, { ARGS: [left] }) },
       { ALT: () => left },
     ]);
   });
+
+  /** `a > b`, or `a > b > c`. */
+  private readonly comparisonChain = this.RULE(
+    'comparisonChain',
+    (first: SyntaxNode): SyntaxNode => {
+      const comparators = [this.SUBRULE(this.comparator)];
+      const operands = [first, this.SUBRULE(this.sum)];
+      this.MANY({
+        GATE: () => canChain(comparators[0], this.LA(1)),
+        DEF: () => {
+          comparators.push(this.SUBRULE2(this.comparator));
+          operands.push(this.SUBRULE2(this.sum));
+        },
+      });
+      return this.ACTION(() =>
+        joinComparisons(
+          comparators.map((comparator, index) =>
+            createComparison(operands[index], comparator, operands[index + 1]),
+          ),
+        ),
+      );
+    },
+  );
 
   private readonly comparator = this.RULE('comparator', (): Comparator =>
     this.consumeOneOf(COMPARATORS.map((name) => [Tokens.COMPARATOR_TOKENS[name], name])),
@@ -77,12 +103,12 @@ class ConditionParser extends EmbeddedActionsParser {
     const lower = this.SUBRULE(this.sum);
     this.CONSUME(Tokens.And);
     const upper = this.SUBRULE2(this.sum);
-    return this.ACTION(() => ({
-      kind: 'group',
-      op: 'and',
-      items: [createComparison(subject, 'gte', lower), createComparison(subject, 'lte', upper)],
-      ...joinRanges(subject, upper),
-    }));
+    return this.ACTION(() =>
+      joinComparisons([
+        createComparison(subject, 'gte', lower),
+        createComparison(subject, 'lte', upper),
+      ]),
+    );
   });
 
   private readonly sum = this.RULE('sum', (): SyntaxNode => {
@@ -136,18 +162,53 @@ class ConditionParser extends EmbeddedActionsParser {
 
   private readonly indicator = this.RULE('indicator', (): SyntaxNode => {
     const firstToken = this.LA(1);
-    const timeframe = this.OPTION(() => this.CONSUME(Tokens.TimeframeAdjective));
-    const leadingNumber = this.OPTION2(() => this.CONSUME(Tokens.PlainNumber));
-    const name = this.CONSUME(Tokens.IndicatorName);
-    const qualifiers = this.collectQualifiers(timeframe ? { timeframe } : {}, () =>
-      this.OR<Qualifiers>([
-        { ALT: () => ({ args: this.SUBRULE(this.argumentList) }) },
-        { ALT: () => ({ args: this.SUBRULE(this.unbracketedParams) }) },
-        { ALT: () => ({ output: this.SUBRULE(this.output) }) },
-        { ALT: () => this.SUBRULE(this.seriesQualifier) },
+    const offset = this.OPTION(() =>
+      this.OR2([
+        { ALT: () => this.CONSUME(Tokens.Offset) },
+        { ALT: () => this.CONSUME(Tokens.LeadingOffset) },
       ]),
     );
-    return { kind: 'indicator', name, leadingNumber, qualifiers, ...this.getRangeFrom(firstToken) };
+    const { timeframe, ...leadingPeriod } = this.SUBRULE(this.leadingPeriod);
+    const output = this.OPTION2(() => this.CONSUME(Tokens.OutputName));
+    const name = this.CONSUME(Tokens.IndicatorName);
+    const qualifiers = this.collectQualifiers(
+      omitBy({ offset, timeframe, output }, isUndefined),
+      () =>
+        this.OR<Qualifiers>([
+          { ALT: () => ({ args: this.SUBRULE(this.argumentList) }) },
+          { ALT: () => ({ args: this.SUBRULE(this.unbracketedParams) }) },
+          { ALT: () => ({ output: this.SUBRULE(this.output) }) },
+          { ALT: () => this.SUBRULE(this.seriesQualifier) },
+        ]),
+    );
+    return {
+      kind: 'indicator',
+      name,
+      ...leadingPeriod,
+      qualifiers,
+      ...this.getRangeFrom(firstToken),
+    };
+  });
+
+  /** `50 day`, or any part of `weekly 20 period`. */
+  private readonly leadingPeriod = this.RULE('leadingPeriod', (): LeadingPeriod => {
+    const timeframe = this.OPTION(() => this.CONSUME(Tokens.TimeframeAdjective));
+    const period = this.OPTION2(() => {
+      const leadingNumber = this.CONSUME(Tokens.PlainNumber);
+      const leadingUnit = this.OPTION3(() =>
+        this.OR([
+          { ALT: () => this.CONSUME(Tokens.BarUnit) },
+          { GATE: () => !timeframe, ALT: () => this.CONSUME(Tokens.CalendarUnit) },
+        ]),
+      );
+      return { leadingNumber, leadingUnit };
+    });
+    return this.ACTION(() => ({
+      ...period,
+      timeframe: isToken(period?.leadingUnit, Tokens.CalendarUnit)
+        ? period?.leadingUnit
+        : timeframe,
+    }));
   });
 
   private readonly functionCall = this.RULE('functionCall', (): SyntaxNode => {

@@ -15,12 +15,32 @@ const TIMEFRAME_PATTERN = createPattern(
 // A number after a symbol may be part of its name, as in `nifty 100`, so that needs quotes.
 const SYMBOL_PATTERN = /^(?:nifty\s*(?:50|bank)|bank\s*nifty|\d*[a-z][a-z\d&]*)(?![a-z&]|\s*\d)/i;
 
+const CALENDAR_UNIT_PATTERN = createPattern('^-?(?:day|week|month)s?');
+const LEADING_OUTPUT_PATTERN = /^(upper|middle|lower)\s+/i;
+
 const matchIndicatorName: Matcher = (text) => getIndicatorVocabulary().matchLongestName(text);
+
+/** The `upper` of `upper bollinger band`. */
+function matchLeadingOutputName(text: string): string | undefined {
+  const match = LEADING_OUTPUT_PATTERN.exec(text);
+  if (!match) return undefined;
+  const [prefix, outputName] = match;
+  const vocabulary = getIndicatorVocabulary();
+  const name = vocabulary.matchLongestName(text.slice(prefix.length));
+  return name && getOutputVocabulary(vocabulary.getValue(name)).matchLongestName(outputName);
+}
 
 const matchOutputName: Matcher = (text, precedingTokens) => {
   const definition = findQualifiedIndicator(precedingTokens);
-  return definition && getOutputVocabulary(definition).matchLongestName(text);
+  return definition
+    ? getOutputVocabulary(definition).matchLongestName(text)
+    : matchLeadingOutputName(text);
 };
+
+const matchCalendarUnit: Matcher = (text, precedingTokens) =>
+  isToken(precedingTokens.at(-1), Tokens.PlainNumber)
+    ? CALENDAR_UNIT_PATTERN.exec(text)?.[0]
+    : undefined;
 
 const matchTimeframeName: Matcher = (text, precedingTokens) =>
   isToken(precedingTokens.at(-1), Tokens.On) ? TIMEFRAME_PATTERN.exec(text)?.[0] : undefined;
@@ -66,6 +86,9 @@ export const TOKEN_TYPES: TokenType[] = [
   Tokens.Between,
   ...Object.values(Tokens.COMPARATOR_TOKENS),
   Tokens.Offset,
+  Tokens.LeadingOffset,
+  Tokens.TimeframeAdjective,
+  createMatcherToken(Tokens.CalendarUnit, matchCalendarUnit),
   Tokens.ClockTime,
   createMatcherToken(Tokens.Amount, matchGroupedAmount),
   Tokens.Percentage,
@@ -74,7 +97,7 @@ export const TOKEN_TYPES: TokenType[] = [
   Tokens.FunctionName,
   createMatcherToken(Tokens.OutputName, matchOutputName),
   createMatcherToken(Tokens.IndicatorName, matchIndicatorName),
-  Tokens.TimeframeAdjective,
+  Tokens.BarUnit,
   Tokens.WeekdayName,
   Tokens.On,
   Tokens.Of,

@@ -29,14 +29,14 @@ const TIMEFRAME_SPELLINGS: Readonly<Record<OperandTimeframe, RegExp>> = {
   '5m': /^5(m|min(ute)?s?)$/i,
   '15m': /^15(m|min(ute)?s?)$/i,
   '30m': /^30(m|min(ute)?s?)$/i,
-  '1h': /^(1?(h|hr|hour)|hourly|60(m|min(ute)?s?))$/i,
-  '1D': /^(1?(d|day)|daily)$/i,
-  '1W': /^(1?(w|wk|week)|weekly)$/i,
-  '1M': /^(1?(mo|month)|monthly)$/i,
+  '1h': /^(1?(h|hr|hours?)|hourly|60(m|min(ute)?s?))$/i,
+  '1D': /^(1?(d|days?)|daily)$/i,
+  '1W': /^(1?(w|wk|weeks?)|weekly)$/i,
+  '1M': /^(1?(mo|months?)|monthly)$/i,
 };
 
 export function readTimeframe(token: IToken): OperandTimeframe {
-  const spelling = token.image.replace(/^(\d*)\s*([a-z]+)[\s\S]*/i, '$1$2');
+  const spelling = token.image.replace(/^(\d*)[\s_-]*([a-z]+)[\s\S]*/i, '$1$2');
   const timeframe = OPERAND_TIMEFRAMES.find(
     (candidate) => candidate === spelling || TIMEFRAME_SPELLINGS[candidate].test(spelling),
   );
@@ -44,8 +44,9 @@ export function readTimeframe(token: IToken): OperandTimeframe {
   return timeframe;
 }
 
+/** `previous candle` has no digits, and is 1. */
 export function readOffset(token: IToken): number {
-  return Number(token.image.replace(/\D/g, ''));
+  return Number(/\d+/.exec(token.image)?.[0] ?? 1);
 }
 
 function createUnknownInstrumentError(
@@ -81,15 +82,37 @@ function readInstrument(token: IToken, { instruments }: ParseOptions): Instrumen
   return instrumentId;
 }
 
+/**
+ * `1 day ago` and `previous candle` count from the forming bar, but an offset on a longer time
+ * frame counts from its last closed bar. The two agree only on the enclosing time frame.
+ */
+function rejectAmbiguousOffset(
+  offset: IToken,
+  timeframe: OperandTimeframe | undefined,
+  options: ParseOptions,
+): void {
+  const isEnclosingTimeframe = timeframe === options.timeframe;
+  if (/day/i.test(offset.image) && !(isEnclosingTimeframe && timeframe === '1D')) {
+    const message = "Write high on 1D for yesterday's high, and high[1] on 1D for the day before";
+    throw new ParseError(message, getTokenRange(offset));
+  }
+  if (isToken(offset, Tokens.LeadingOffset) && !isEnclosingTimeframe) {
+    const message = `Write high on ${timeframe} for the last closed bar, and high[1] on ${timeframe} for the one before`;
+    throw new ParseError(message, getTokenRange(offset));
+  }
+}
+
 /** `outer` comes from enclosing brackets. Offsets add up; otherwise the inner qualifier wins. */
 export function readSeriesSelection(
   { offset, timeframe, instrument }: Qualifiers,
   outer: SeriesSelection,
   options: ParseOptions,
 ): SeriesSelection {
+  const selectedTimeframe = timeframe ? readTimeframe(timeframe) : outer.timeframe;
+  if (offset) rejectAmbiguousOffset(offset, selectedTimeframe ?? options.timeframe, options);
   return {
     offset: (outer.offset ?? 0) + (offset ? readOffset(offset) : 0),
-    timeframe: timeframe ? readTimeframe(timeframe) : outer.timeframe,
+    timeframe: selectedTimeframe,
     instrument: instrument ? readInstrument(instrument, options) : outer.instrument,
   };
 }

@@ -18,6 +18,24 @@ import { getTokenRange, isToken } from './token-utils';
 import * as Tokens from './tokens';
 import { listIndicatorNames, listIndicatorsByPopularity, listOutputNames } from './vocabulary';
 
+/** Common words for which the nearest name by spelling would mean something else. */
+const WORD_ADVICE: readonly (readonly [word: RegExp, advice: string])[] = [
+  [
+    /^(prev|previous|last)$/i,
+    'Write close[1] for the previous bar, or PrevDayClose for the previous day',
+  ],
+  [
+    /^change$/i,
+    "Write DayChange for today's change in percent, or close - close[1] for a bar's in rupees",
+  ],
+  [/^first$/i, 'Write OpeningRange(15).high or OpeningRange(15).low for the first 15 minutes'],
+  [
+    /^(green|red)$/i,
+    'Write close > open for a green candle, or close > Supertrend for a green Supertrend. For red, use <',
+  ],
+  [/^zero$/i, 'Write 0'],
+];
+
 const WORDS_AFTER_OPERAND = [
   'above',
   'below',
@@ -93,8 +111,10 @@ function explainUnsupportedToken(
   if (/^cross(es|ed|ing)?$/i.test(token.image) && !isToken(nextToken, Tokens.UnknownWord)) {
     return 'Write "crosses above" or "crosses below"';
   }
-  if (/^(prev|previous|last)$/i.test(token.image)) {
-    return 'Write close[1] for the previous bar, or PrevDayClose for the previous day';
+  const wordAdvice = WORD_ADVICE.find(([word]) => word.test(token.image))?.[1];
+  if (wordAdvice) return wordAdvice;
+  if (/^gap (up|down)$/i.test(`${previousToken?.image} ${token.image}`)) {
+    return 'Write Gap > 2% for a gap up of over 2%, or Gap < -2% for a gap down';
   }
   if (token.image === '?') return 'Enter the missing number';
   if (token.image === '[') return `${LIMIT_MESSAGES.offset}, like close[1]`;
@@ -132,11 +152,9 @@ function explainExpectedToken(token: IToken, precedingTokens: IToken[]): string 
   if (isToken(token, EOF, Tokens.AnyComparator) && hasOpenBracket(precedingTokens)) {
     return 'Add the closing bracket';
   }
+  if (isToken(token, Tokens.AnyComparator)) return 'Join these comparisons with "and"';
   if (isToken(token, EOF)) return 'Give both ends of the range, like between 40 and 60';
   if (isToken(token, Tokens.CloseBracket)) return 'This bracket has no opening bracket';
-  if (isToken(token, Tokens.AnyComparator)) {
-    return 'A condition has one comparison. Join two with "and", or use "between"';
-  }
   const areAdjacentNames = [previousToken, token].every((name) =>
     isToken(name, Tokens.IndicatorName),
   );

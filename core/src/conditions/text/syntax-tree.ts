@@ -2,9 +2,10 @@ import type { IToken } from 'chevrotain';
 
 import type { BinaryOperator, Comparator, ConditionGroup } from '../condition-tree';
 
-import type { TextRange } from './text-error';
+import { joinRanges, type TextRange } from './text-error';
+import { getTokenRange } from './token-utils';
 
-/** What may follow an indicator's name or a bracketed expression, in any order. */
+/** What may follow an indicator's name or a bracketed expression, in any order. Some may precede a name. */
 export interface Qualifiers {
   args?: SyntaxNode[];
   output?: IToken;
@@ -23,6 +24,8 @@ export interface IndicatorNode extends TextRange {
   name: IToken;
   /** The `200` of `200 EMA`. */
   leadingNumber?: IToken;
+  /** The `day` of `200 day EMA`. */
+  leadingUnit?: IToken;
   qualifiers: Qualifiers;
 }
 
@@ -74,3 +77,29 @@ export type SyntaxNode =
   | ArithmeticNode
   | ComparisonNode
   | GroupNode;
+
+export function createLiteral(token: IToken): SyntaxNode {
+  return { kind: 'literal', token, ...getTokenRange(token) };
+}
+
+export function createArithmetic(
+  left: SyntaxNode,
+  operator: BinaryOperator,
+  right: SyntaxNode,
+): SyntaxNode {
+  return { kind: 'arithmetic', left, operator, right, ...joinRanges(left, right) };
+}
+
+export function createComparison(
+  left: SyntaxNode,
+  comparator: Comparator,
+  right: SyntaxNode,
+): ComparisonNode {
+  return { kind: 'comparison', left, comparator, right, ...joinRanges(left, right) };
+}
+
+/** Returns the only comparison, or an AND group of several. */
+export function joinComparisons(items: ComparisonNode[]): SyntaxNode {
+  if (items.length === 1) return items[0];
+  return { kind: 'group', op: 'and', items, ...joinRanges(items[0], items[items.length - 1]) };
+}

@@ -15,6 +15,7 @@ function createKeyword(name: string, words: string, symbols?: string): TokenType
 
 const ABOVE = '(?:above|over|(?:greater|higher|more) than)';
 const BELOW = '(?:below|under|(?:less|lesser|lower|smaller) than)';
+const IS = '(?:(?:is|closes|closed|trades) )?';
 const OR_EQUAL = '(?:or )?equals?(?: to)?';
 const CROSSES = 'cross(?:es|ed|ing)?';
 const CLOCK_TIME_LOOKAHEAD = '(?= \\d{1,2} (?:[:.]|[ap]m))';
@@ -27,13 +28,13 @@ export const GROUPED_AMOUNT_PATTERN = createPattern(
 
 // In lexing order: a comparator precedes any other that is a prefix of it.
 const COMPARATOR_PATTERNS: Record<Comparator, RegExp> = {
-  gte: createPattern(`(?:is )?(?:${ABOVE} ${OR_EQUAL}|at or above|at least)`, '>\\s*=|=>|≥'),
-  lte: createPattern(`(?:is )?(?:${BELOW} ${OR_EQUAL}|at or below|at most)`, '<\\s*=|=<|≤'),
-  gt: createPattern(`(?:is )?(?:${ABOVE}|after${CLOCK_TIME_LOOKAHEAD})|exceeds`, '>'),
-  lt: createPattern(`(?:is )?(?:${BELOW}|before${CLOCK_TIME_LOOKAHEAD})`, '<'),
+  gte: createPattern(`${IS}(?:${ABOVE} ${OR_EQUAL}|at or above|at least)`, '>\\s*=|=>|≥'),
+  lte: createPattern(`${IS}(?:${BELOW} ${OR_EQUAL}|at or below|at most)`, '<\\s*=|=<|≤'),
+  gt: createPattern(`${IS}(?:${ABOVE}|after${CLOCK_TIME_LOOKAHEAD})|exceeds`, '>'),
+  lt: createPattern(`${IS}(?:${BELOW}|before${CLOCK_TIME_LOOKAHEAD})`, '<'),
   eq: createPattern('(?:is )?equals?(?: to)?|is', '==?'),
-  crossAbove: createPattern(`${CROSSES} (?:above|over|up)`),
-  crossBelow: createPattern(`${CROSSES} (?:below|under|down)`),
+  crossAbove: createPattern(`${CROSSES} (?:above|over|up)|breaks above`),
+  crossBelow: createPattern(`${CROSSES} (?:below|under|down)|breaks below`),
 };
 
 export const AnyComparator = createCategory('AnyComparator');
@@ -83,13 +84,22 @@ export const Divide = createKeyword('Divide', 'divided by', '[/÷]');
 export const FunctionName = createKeyword('FunctionName', 'abs|min|max');
 export const TimeframeAdjective = createKeyword(
   'TimeframeAdjective',
-  'hourly|daily|weekly|monthly',
+  'hourly|daily|weekly|monthly|\\d+ (?:min(?:ute)?s?|hours?|hr)',
 );
 export const Offset = createKeyword(
   'Offset',
-  '\\d+ (?:bars?|candles?) (?:ago|back)',
+  '\\d+ (?:bar|candle|day)s? (?:ago|back)',
   '\\[\\s*\\d+\\s*\\]',
 );
+/** An offset that can only precede a name: `previous candle high`, `[-1] 5 minute high`. */
+export const LeadingOffset = createKeyword(
+  'LeadingOffset',
+  "prev(?:ious)? (?:bar|candle)(?:['’]s)?",
+  '\\[\\s*-\\d+\\s*\\](?=\\s*\\d)',
+);
+// What the number before a name counts: `20 period EMA`, `50-day SMA`.
+export const BarUnit = createKeyword('BarUnit', '-?(?:period|bar|candle)s?');
+export const CalendarUnit = createCategory('CalendarUnit');
 export const OpenBracket = createToken({ name: 'OpenBracket', pattern: '(' });
 export const CloseBracket = createToken({ name: 'CloseBracket', pattern: ')' });
 export const Comma = createToken({ name: 'Comma', pattern: ',' });
@@ -105,7 +115,7 @@ export const UnknownCharacter = createToken({
 });
 export const Filler = createToken({
   name: 'Filler',
-  pattern: createPattern('the', '[\\s_\\u200B-\\u200F]+'),
+  pattern: createPattern('the|latest|current|number(?= [-\\d])', '[\\s_\\u200B-\\u200F]+'),
   group: Lexer.SKIPPED,
 });
 

@@ -25,7 +25,8 @@ export const POPULAR_INDICATOR_KEYS: readonly string[] = [
 const SYMBOLIC_NAMES: Readonly<Partial<Record<string, readonly string[]>>> = {
   plusDi: ['+DI', 'DI+'],
   minusDi: ['-DI', 'DI-'],
-  bbPercentB: ['%B'],
+  bbPercentB: ['%B', 'BB %B'],
+  dayChange: ['% change', 'change %'],
   williamsR: ['%R'],
 };
 
