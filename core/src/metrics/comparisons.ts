@@ -35,7 +35,7 @@ export function calculateBuyAndHoldReturnPct(
   return (calculateNetPnl(holdings, BUY_AND_HOLD_RULES, settings) / settings.capital) * 100;
 }
 
-/** A 1D signal comes after the market has shut, so the next open is the first price on offer. */
+/** A 1D signal comes after the market's close, so the next open is the earliest possible fill. */
 export function calculateNextOpenReturnPct(
   prepared: PreparedBacktest,
   settings: BacktestSettings,

@@ -14,12 +14,12 @@ import type { StrategyRules } from '../strategies';
 import { buildRow } from './build-row';
 import type { BacktestSettings } from './comparisons';
 import { describeTrade } from './describe-trade';
+import { downsampleCurve } from './downsample-curve';
 import { EquityLedger } from './equity';
 import { calculateNetMetrics } from './net-metrics';
 import { findNoTradeCause } from './no-trade-cause';
 import { type DayEquity, listDayEquities } from './period-returns';
 import type { BacktestRow, BacktestSummary, Coverage, Curve, Trade } from './report-schemas';
-import { thinCurve } from './thin-curve';
 import { buildTimeline } from './timeline';
 import { createCostCalculator } from './trade-costs';
 import { calculateMetrics } from './trade-statistics';
@@ -46,7 +46,7 @@ export interface BacktestReport {
   grossCurve: Curve;
   /** 100 plus the running P&L % before costs, for each instrument that has bars. */
   instrumentCurves: Partial<Record<InstrumentId, Curve>>;
-  /** The account's closing equity after costs on each day that has bars, not thinned. */
+  /** The account's closing equity after costs on each day that has bars, not downsampled. */
   days: DayEquity[];
 }
 
@@ -98,12 +98,12 @@ export function computePreparedReport(
   const ledger = new EquityLedger(buildTimeline(prepared), rules);
   const instrumentCurves = mapValues(instrumentsById, (instrument, instrumentId) => {
     const rowEquity = ledger.addInstrument(instrument, tradesById[instrumentId] ?? []);
-    return thinCurve(rowEquity, MAX_INSTRUMENT_CURVE_POINTS);
+    return downsampleCurve(rowEquity, MAX_INSTRUMENT_CURVE_POINTS);
   });
   const accountEquity = ledger.computeAccountEquity(capital);
   const days = listDayEquities(accountEquity.net);
-  const grossCurve = thinCurve(accountEquity.gross, MAX_ACCOUNT_CURVE_POINTS);
-  const netCurve = thinCurve(accountEquity.net, MAX_ACCOUNT_CURVE_POINTS);
+  const grossCurve = downsampleCurve(accountEquity.gross, MAX_ACCOUNT_CURVE_POINTS);
+  const netCurve = downsampleCurve(accountEquity.net, MAX_ACCOUNT_CURVE_POINTS);
 
   const rows = rules.instruments.map((instrumentId) =>
     buildRow({

@@ -100,7 +100,7 @@ export const netMetricsSchema = z.object({
 });
 export type NetMetrics = z.infer<typeof netMetricsSchema>;
 
-/** Equal-length columns, thinned so that peaks, troughs and the deepest drawdown remain. */
+/** Equal-length columns, downsampled so that peaks, troughs and the deepest drawdown remain. */
 export const curveSchema = z.object({
   /** Bar closes, or the start of the day on 1D. The first point is the starting equity. */
   times: z.array(z.number()),

@@ -3,7 +3,7 @@ import type { PreparedBacktest, PreparedInstrument } from '../simulation';
 
 const COMPARISON_STRIDE = 32;
 
-/** Bar `index` is valued at `baseTimes[index] + offsetMs`. The offset spares a copy of the column. */
+/** Bar `index` is valued at `baseTimes[index] + offsetMs`. The offset avoids a copy of the column. */
 interface ValuationTimes {
   baseTimes: Float64Array;
   offsetMs: number;

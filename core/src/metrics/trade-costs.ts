@@ -41,27 +41,27 @@ export function createCostCalculator(
   { brokerId, slippagePct }: CostSettings,
 ): (trade: RoundTrip) => TradeCosts {
   const isBuy = rules.side === 'buy';
-  const ledgers = new Map<InstrumentId, { terms: ChargeTerms; lastSaleDay: number }>();
+  const statesByInstrument = new Map<InstrumentId, { terms: ChargeTerms; lastSaleDay: number }>();
 
   return (trade) => {
-    let ledger = ledgers.get(trade.instrumentId);
-    if (!ledger) {
+    let state = statesByInstrument.get(trade.instrumentId);
+    if (!state) {
       const { exchange } = parseInstrumentId(trade.instrumentId);
-      ledger = {
+      state = {
         terms: { brokerId, exchange, product: getProduct(rules, exchange) },
         lastSaleDay: -1,
       };
-      ledgers.set(trade.instrumentId, ledger);
+      statesByInstrument.set(trade.instrumentId, state);
     }
     const entryValue = calculateTradeValue(trade, trade.entryPrice);
     const exitValue = Math.abs(calculateTradeValue(trade, trade.exitPrice));
     const saleDay = getDayNumber(isBuy ? trade.exitTime : trade.entryTime);
-    const charges = calculateCharges(ledger.terms, {
+    const charges = calculateCharges(state.terms, {
       buyValue: isBuy ? entryValue : exitValue,
       sellValue: isBuy ? exitValue : entryValue,
-      isDepositoryFeePaid: saleDay === ledger.lastSaleDay,
+      isDepositoryFeePaid: saleDay === state.lastSaleDay,
     });
-    ledger.lastSaleDay = saleDay;
+    state.lastSaleDay = saleDay;
     const slippage = ((entryValue + exitValue) * slippagePct) / 100;
     return { charges, slippage, netPnl: trade.pnl - charges.total - slippage };
   };

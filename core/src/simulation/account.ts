@@ -22,20 +22,20 @@ export const skipReasonSchema = z.enum(SKIP_REASONS);
 export type SkipReason = z.infer<typeof skipReasonSchema>;
 
 // Lets an exact fit pass despite rounding, as when each of 3 instruments gets 100/3 percent.
-const ROUNDING_ALLOWANCE = 1 + 1e-12;
+const TOLERANCE_FACTOR = 1 + 1e-12;
 
 /** Returns shares, or lots of a future. `unitValue` is the price times `lotSize`. */
 export function calculateQuantity(sizing: Sizing, capital: number, unitValue: number): number {
   if (!(unitValue > 0)) return 0;
   if (sizing.type === 'fixedQty') return sizing.value;
-  return Math.floor(((capital * sizing.value) / 100 / unitValue) * ROUNDING_ALLOWANCE);
+  return Math.floor(((capital * sizing.value) / 100 / unitValue) * TOLERANCE_FACTOR);
 }
 
 /** Returns the least capital, in whole rupees, with which `sizing` can enter at `unitValue`. */
 export function calculateRequiredCapital(sizing: Sizing, unitValue: number): number {
   const capital =
     sizing.type === 'fixedQty' ? unitValue * sizing.value : (unitValue * 100) / sizing.value;
-  return Math.ceil(capital / ROUNDING_ALLOWANCE);
+  return Math.ceil(capital / TOLERANCE_FACTOR);
 }
 
 /** The capital that all instruments share, and its limits. Updates `state` in place. */
@@ -43,6 +43,9 @@ export class Account {
   /** The sum of open trades' entry values. */
   capitalInUse = 0;
   private openTradeCount = 0;
+  private lastExitTime = 0;
+  /** `state.lossLimitDay` as it was before the exits at `lastExitTime`. */
+  private previousLossLimitDay = 0;
 
   constructor(
     private readonly rules: StrategyRules,
@@ -60,8 +63,8 @@ export class Account {
     const { rules, capital, state } = this;
     if (entryValue === 0) return 'insufficientSize';
     if (this.openTradeCount >= rules.maxOpenTrades) return 'maxOpenTrades';
-    if (this.capitalInUse + entryValue > capital * ROUNDING_ALLOWANCE) return 'capitalInUse';
-    if (-state.realisedPnl * ROUNDING_ALLOWANCE >= capital) return 'capitalLost';
+    if (this.capitalInUse + entryValue > capital * TOLERANCE_FACTOR) return 'capitalInUse';
+    if (-state.realisedPnl * TOLERANCE_FACTOR >= capital) return 'capitalLost';
     const day = getDayNumber(time);
     const entryCount = instrument.entryDay === day ? instrument.entryCount : 0;
     if (entryCount >= (rules.maxEntriesPerDay ?? Infinity)) return 'maxEntriesPerDay';
@@ -87,8 +90,12 @@ export class Account {
     if (day < state.exitDay) return;
     state.exitDayPnl = day === state.exitDay ? state.exitDayPnl + trade.pnl : trade.pnl;
     state.exitDay = day;
-    if (-state.exitDayPnl * ROUNDING_ALLOWANCE >= (rules.dailyLossLimit ?? Infinity)) {
-      state.lossLimitDay = day;
-    }
+
+    // Simultaneous exits are netted, so that the order of instruments cannot decide the outcome.
+    if (time !== this.lastExitTime) this.previousLossLimitDay = state.lossLimitDay;
+    this.lastExitTime = time;
+    const isLimitReached =
+      -state.exitDayPnl * TOLERANCE_FACTOR >= (rules.dailyLossLimit ?? Infinity);
+    state.lossLimitDay = isLimitReached ? day : this.previousLossLimitDay;
   }
 }

@@ -138,14 +138,14 @@ export class InstrumentRun {
     const { endTime, isFinal, exitsAtNextOpen } = this.settings;
     const deadline = trade.deadline && trade.deadline.time <= endTime ? trade.deadline : null;
     const deadlineExit = deadline && createExit(deadline.time, deadline.reason);
-    // After a pause across a roll the candles are the next contract's, and have no say.
+    // After a pause across a roll the candles are the next contract's, so they are ignored.
     if (trade.contractId !== contract.id) return deadlineExit;
 
-    const horizon = deadline?.time ?? endTime;
-    const signalBarIndex = this.findExitSignal(trade, horizon);
+    const cutoffTime = deadline?.time ?? endTime;
+    const signalBarIndex = this.findExitSignal(trade, cutoffTime);
     if (signalBarIndex === null) {
       const finalExit = isFinal ? createExit(endTime, 'end') : null;
-      return this.followUntil(trade, horizon) ?? deadlineExit ?? finalExit;
+      return this.followUntil(trade, cutoffTime) ?? deadlineExit ?? finalExit;
     }
 
     const signalTime = getCloseTime(bars, signalBarIndex);
@@ -156,15 +156,15 @@ export class InstrumentRun {
     return createExit(trade.lastPriceTime, 'exit');
   }
 
-  /** Returns the first bar after the entry's whose exit signal can be filled by `horizon`. */
-  private findExitSignal(trade: OpenTrade, horizon: number): number | null {
+  /** Returns the first bar after the entry's whose exit signal can be filled by `cutoffTime`. */
+  private findExitSignal(trade: OpenTrade, cutoffTime: number): number | null {
     const { bars, exitBarIndices } = this.instrument;
     for (; this.exitSignalIndex < exitBarIndices.length; this.exitSignalIndex++) {
       const barIndex = exitBarIndices[this.exitSignalIndex];
       if (bars.time[barIndex] <= trade.entryBarTime) continue;
       const isFillable = this.settings.exitsAtNextOpen
-        ? this.isBarClosed(barIndex + 1) && bars.time[barIndex + 1] < horizon
-        : getCloseTime(bars, barIndex) <= horizon;
+        ? this.isBarClosed(barIndex + 1) && bars.time[barIndex + 1] < cutoffTime
+        : getCloseTime(bars, barIndex) <= cutoffTime;
       return isFillable ? barIndex : null;
     }
     return null;

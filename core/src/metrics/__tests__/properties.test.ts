@@ -6,7 +6,7 @@ import { backtestRowSchema, backtestSummarySchema, curveSchema, tradeSchema } fr
 import { findLowerBound } from '../../market';
 import { MINUTE_TIMES, scenarioArbitrary } from '../../simulation/__tests__/random-scenario';
 import type { Scenario } from '../../simulation/__tests__/scenario';
-import { thinCurve } from '../thin-curve';
+import { downsampleCurve } from '../downsample-curve';
 
 import { computeReport } from './compute-report';
 
@@ -93,7 +93,7 @@ test('a report fits its schemas, which admit no NaN or Infinity', () => {
   );
 });
 
-test('a thinned curve keeps its ends, its extremes and its deepest drawdown', () => {
+test('a downsampled curve keeps its ends, its extremes and its deepest drawdown', () => {
   const equityArbitrary = fc.array(fc.integer({ min: 1, max: 10_000 }), {
     minLength: 1,
     maxLength: 300,
@@ -107,7 +107,7 @@ test('a thinned curve keeps its ends, its extremes and its deepest drawdown', ()
   ];
   fc.assert(
     fc.property(equityArbitrary, (equity) => {
-      const curve = thinCurve(
+      const curve = downsampleCurve(
         { times: Float64Array.from(equity.keys()), equity: Float64Array.from(equity) },
         20,
       );

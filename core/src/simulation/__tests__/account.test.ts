@@ -123,6 +123,17 @@ describe('an entry is skipped', () => {
   });
 });
 
+test('a loss and a larger gain at the same instant do not reach the daily loss limit', () => {
+  const { skipCounts } = simulate({
+    candles: {
+      [STOCK]: { '1m': createMinutes([ENTRY_BAR, createFlatBar(90), ENTRY_BAR, QUIET_BAR]) },
+      [OTHER_STOCK]: { '1m': createMinutes([ENTRY_BAR, createFlatBar(150)]) },
+    },
+    rules: { timeframe: '1m', dailyLossLimit: 10 },
+  });
+  expect(skipCounts.size).toBe(0);
+});
+
 test('a backtest of more than 200,000 trades is refused with advice', () => {
   const minutes = allocateCandles(402_000);
   const firstTime = parseTime('2025-01-01');

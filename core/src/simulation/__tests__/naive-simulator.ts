@@ -53,8 +53,6 @@ export function simulateNaively(scenario: Scenario): NaiveTrade[] {
     const { quantity, entryPrice } = stock.position;
     trades.push({ instrumentId: stock.instrumentId, quantity, entryPrice, exitPrice, exitReason });
     exits.push({ day, pnl: sign * (exitPrice - entryPrice) * quantity });
-    const dayPnl = sumBy(exits, (exit) => (exit.day === day ? exit.pnl : 0));
-    if (rules.dailyLossLimit && dayPnl <= -rules.dailyLossLimit) haltedDays.add(day);
     stock.position = null;
     stock.hasExitedInBar = true;
   }
@@ -108,6 +106,8 @@ export function simulateNaively(scenario: Scenario): NaiveTrade[] {
       if (!rules.holdOvernight && clock === rules.windowEnd)
         closePosition(stock, stock.lastPrice, 'window', day);
     }
+    const dayPnl = sumBy(exits, (exit) => (exit.day === day ? exit.pnl : 0));
+    if (rules.dailyLossLimit && dayPnl <= -rules.dailyLossLimit) haltedDays.add(day);
     if (!isBarClose) continue;
     for (const stock of stocks) {
       const isFree = !stock.position && !stock.hasExitedInBar;

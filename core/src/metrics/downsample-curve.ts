@@ -6,7 +6,7 @@ import type { Curve } from './report-schemas';
 const MAX_POINTS_PER_BUCKET = 5;
 
 /** Returns at most `maxPointCount` points of `series`, with the drawdown of the full series at each. */
-export function thinCurve({ times, equity }: EquitySeries, maxPointCount: number): Curve {
+export function downsampleCurve({ times, equity }: EquitySeries, maxPointCount: number): Curve {
   const curve: Curve = { times: [], equity: [], drawdownPct: [] };
   const bucketCount = Math.floor(maxPointCount / MAX_POINTS_PER_BUCKET);
   const bucketSize = equity.length <= maxPointCount ? 1 : Math.ceil(equity.length / bucketCount);
