@@ -2,12 +2,14 @@ import { once } from 'es-toolkit';
 
 import { computeBarCloseTimes, resampleCandles, sliceClosedBars } from '../bars';
 import { type MarketSchedule } from '../calendar';
-import { type IndicatorValues } from '../indicators';
+import { type IndicatorDefinition, type IndicatorValues } from '../indicators';
 import {
   allocateCandles,
   type Candles,
   type InstrumentId,
+  isIntraday,
   type OperandTimeframe,
+  parseInstrumentId,
   sliceCandlesByTime,
   type Timeframe,
 } from '../market';
@@ -53,6 +55,7 @@ export interface EvaluationContext {
 export interface Chart {
   instrumentId: InstrumentId;
   timeframe: OperandTimeframe;
+  schedule: MarketSchedule;
   bars: Candles;
   /** Lazy, since only an alignment with another chart needs them. */
   getCloseTimes: () => Float64Array;
@@ -73,6 +76,21 @@ export function getOrCompute<Key, Value>(
     cache.set(key, value);
   }
   return value;
+}
+
+/**
+ * True if `definition` takes the previous day from day bars when computed on this chart. A future's
+ * day bars may be a continuous history, in which the previous day can be another contract's.
+ */
+export function needsDayBars(
+  definition: IndicatorDefinition,
+  { instrumentId, timeframe }: Pick<Chart, 'instrumentId' | 'timeframe'>,
+): boolean {
+  return (
+    definition.readsPreviousDay &&
+    isIntraday(timeframe) &&
+    parseInstrumentId(instrumentId).expiry === undefined
+  );
 }
 
 /** Returns a lookup that builds each chart once. */
@@ -97,6 +115,7 @@ function createChart(
   return {
     instrumentId,
     timeframe,
+    schedule,
     bars,
     getCloseTimes: once(() => computeBarCloseTimes(bars, timeframe, schedule)),
     operandCache: new Map(),

@@ -25,12 +25,15 @@ import {
   type Timeframe,
 } from '../market';
 
+import { needsDayBars } from './chart';
+
 const TRADING_DAYS_PER_BAR = { '1D': 1, '1W': 5, '1M': 22 } as const;
 /** Indian exchanges trade on about 245 days a year, so this errs towards more history. */
 const CALENDAR_DAYS_PER_TRADING_DAY = 365 / 240;
 const DAY_BAR_MARGIN_DAYS = 10;
 /** Covers holidays that the calendar does not know of. */
 const INTRADAY_MARGIN_TRADING_DAYS = 2;
+const DAY_CLOSE: IndicatorRef = { key: 'close', params: [], timeframe: '1D' };
 
 /** Candles to fetch: those to evaluate, and `warmUpBars` before them. */
 export interface DataRequirement {
@@ -69,8 +72,11 @@ export function listDataRequirements(
 /** `parent` is the chart that `operand` is read from, and how many earlier values are read. */
 function listOperandRequirements(operand: Operand, parent: ChartRequirement): ChartRequirement[] {
   const requirement = isIndicatorRef(operand) ? getIndicatorRequirement(operand, parent) : parent;
+  const readsDayBars =
+    isIndicatorRef(operand) && needsDayBars(getIndicator(operand.key), requirement);
   return [
     requirement,
+    ...(readsDayBars ? [getIndicatorRequirement(DAY_CLOSE, requirement)] : []),
     ...listChildOperands(operand).flatMap((child) => listOperandRequirements(child, requirement)),
   ];
 }
@@ -102,12 +108,14 @@ function toDataRequirement({
   timeframe,
   warmUpBars,
 }: ChartRequirement): DataRequirement {
-  const fetchedBars = isIntraday(timeframe)
-    ? warmUpBars
-    : warmUpBars * TRADING_DAYS_PER_BAR[timeframe];
+  const isBuiltFromDays = timeframe === '1W' || timeframe === '1M';
+  // The forming week or month lies between the last closed one and the first evaluated bar.
+  const fetchedBars = isBuiltFromDays
+    ? (warmUpBars + 1) * TRADING_DAYS_PER_BAR[timeframe]
+    : warmUpBars;
   return {
     instrumentId,
-    timeframe: isIntraday(timeframe) ? timeframe : '1D',
+    timeframe: isBuiltFromDays ? '1D' : timeframe,
     warmUpBars: Math.min(fetchedBars, MAX_WARM_UP_BARS),
   };
 }

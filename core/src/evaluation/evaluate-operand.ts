@@ -1,10 +1,17 @@
 import { type IndicatorRef, isIndicatorRef, type Operand } from '../conditions';
 import { computeIndicator, getIndicator } from '../indicators';
-import { DAY_MS, getDayStart, isIntraday } from '../market';
+import { DAY_MS, getDayStart, isIntraday, type OperandTimeframe } from '../market';
 
 import { applyBinaryOperator, applyUnaryOperator } from './arithmetic';
-import { type Chart, type ChartLookup, getOrCompute } from './chart';
+import { type Chart, type ChartLookup, getOrCompute, needsDayBars } from './chart';
 import { alignSeries, broadcastSeries, type Series, shiftSeries } from './series';
+
+/** Longer than any run of holidays, so only a suspension, an expiry or lost data exceeds it. */
+const MAX_DAYS_WITHOUT_BARS = 7;
+const DAYS_UNTIL_NEXT_BAR: Readonly<Partial<Record<OperandTimeframe, number>>> = {
+  '1W': 7,
+  '1M': 31,
+};
 
 /** Returns the operand's value on each bar of `chart`. Equal operands are computed once. */
 export function evaluateOperand(operand: Operand, chart: Chart, getChart: ChartLookup): Series {
@@ -30,7 +37,12 @@ function evaluateIndicatorRef(ref: IndicatorRef, chart: Chart, getChart: ChartLo
   const refChart = getChart(ref.instrument ?? chart.instrumentId, ref.timeframe ?? chart.timeframe);
   const series = shiftSeries(computeOutput(ref, refChart, getChart), ref.offset ?? 0);
   if (refChart === chart) return series;
-  return alignSeries(series, getAvailableTimes(refChart, chart), chart.getCloseTimes());
+  return alignSeries(
+    series,
+    getAvailableTimes(refChart, chart),
+    chart.getCloseTimes(),
+    getMaxAgeMs(refChart, chart),
+  );
 }
 
 /** The outputs of one indicator, such as MACD's line and signal, share one computation. */
@@ -45,6 +57,10 @@ function computeOutput(
       candles: chart.bars,
       params,
       timeframe: chart.timeframe,
+      dayBars: needsDayBars(definition, chart)
+        ? getChart(chart.instrumentId, '1D').bars
+        : undefined,
+      getOpenTime: (time) => chart.schedule.getDay(time).openTime,
       source:
         source === undefined
           ? undefined
@@ -64,4 +80,10 @@ function getAvailableTimes(sourceChart: Chart, targetChart: Chart): Float64Array
   return isIntraday(targetChart.timeframe) && !isIntraday(sourceChart.timeframe)
     ? closeTimes.map((closeTime) => getDayStart(closeTime) + DAY_MS)
     : closeTimes;
+}
+
+/** Returns how long a value of `sourceChart` stays readable when no later bar replaces it. */
+function getMaxAgeMs({ instrumentId, timeframe }: Chart, targetChart: Chart): number {
+  if (instrumentId === targetChart.instrumentId) return Infinity;
+  return (MAX_DAYS_WITHOUT_BARS + (DAYS_UNTIL_NEXT_BAR[timeframe] ?? 0)) * DAY_MS;
 }

@@ -32,21 +32,25 @@ export function shiftSeries(series: Series, offset: number): Series {
 
 /**
  * An as-of join: for each of `targetTimes`, returns the last value whose time in
- * `availableTimes` is not later. Both lists of times must be sorted.
+ * `availableTimes` is not later, unless it is older than `maxAgeMs`.
+ * Both lists of times must be sorted.
  */
 export function alignSeries(
   series: Series,
   availableTimes: Float64Array,
   targetTimes: Float64Array,
+  maxAgeMs: number,
 ): Series {
   const aligned = new Float64Array(targetTimes.length);
   let value = NaN;
+  let expiryTime = Infinity;
   let sourceIndex = 0;
   for (let index = 0; index < aligned.length; index++) {
     while (sourceIndex < series.length && availableTimes[sourceIndex] <= targetTimes[index]) {
+      expiryTime = availableTimes[sourceIndex] + maxAgeMs;
       value = series[sourceIndex++];
     }
-    aligned[index] = value;
+    aligned[index] = targetTimes[index] <= expiryTime ? value : NaN;
   }
   return aligned;
 }

@@ -1,13 +1,16 @@
-import { mapValues } from 'es-toolkit';
+import { identity, mapValues } from 'es-toolkit';
 
-import { buildCandles, type Candles, type OperandTimeframe } from '../market';
+import { allocateCandles, buildCandles, type Candles, type OperandTimeframe } from '../market';
 
-import type { IndicatorDefinition, IndicatorValues } from './indicator-definition';
+import type { IndicatorDefinition, IndicatorValues, SessionContext } from './indicator-definition';
 import { findFiniteIndexes, gatherValues, scatterValues } from './kernels';
 
 export const MAX_WARM_UP_BARS = 2500;
 
-export interface IndicatorRequest {
+const NO_DAY_BARS = allocateCandles(0);
+
+/** Without `dayBars` or `getOpenTime`, session values are derived from `candles` alone. */
+export interface IndicatorRequest extends Partial<SessionContext> {
   candles: Candles;
   /** Omitted trailing parameters take their defaults. */
   params: readonly number[];
@@ -35,11 +38,16 @@ export function getWarmUpBars(
 
 export function computeIndicator(
   definition: IndicatorDefinition,
-  { candles, params, timeframe, source }: IndicatorRequest,
+  request: IndicatorRequest,
 ): IndicatorValues {
+  const { candles, params, timeframe, source } = request;
+  const { dayBars = NO_DAY_BARS, getOpenTime = identity } = request;
   const resolvedParams = resolveParams(definition, params);
   const applyFormula = (bars: Candles, series: Float64Array): IndicatorValues =>
-    definition.formula({ ...bars, source: series, timeframe }, resolvedParams);
+    definition.formula(
+      { ...bars, source: series, timeframe, dayBars, getOpenTime },
+      resolvedParams,
+    );
 
   if (!source) return applyFormula(candles, definition.getDefaultSource(candles));
 

@@ -56,7 +56,15 @@ export interface ValueRange {
   max: number;
 }
 
-interface FormulaInput extends Candles {
+/** What session values need to know beyond a chart's own bars. */
+export interface SessionContext {
+  /** The exchange's day bars. Their close is the closing price, which no intraday bar holds. */
+  dayBars: Candles;
+  /** Returns when the market opened on the date of a day's first bar. */
+  getOpenTime: (firstBarTime: number) => number;
+}
+
+export interface FormulaInput extends Candles, SessionContext {
   /** The input series. Every element is finite. */
   source: Float64Array;
   timeframe: OperandTimeframe;
@@ -80,6 +88,8 @@ export interface IndicatorDefinition<Field extends string = string> {
   outputs: readonly IndicatorOutput<Field>[];
   acceptsSource: boolean;
   isIntradayOnly: boolean;
+  /** True if the formula reads the previous day's prices, and so uses `dayBars`. */
+  readsPreviousDay: boolean;
   /** Returns the input series to use when a condition names no source. */
   getDefaultSource: (candles: Candles) => Float64Array;
   /** Uncapped, and needs every parameter: call `getWarmUpBars` instead. */
@@ -89,7 +99,12 @@ export interface IndicatorDefinition<Field extends string = string> {
 }
 
 type DefaultedProperty =
-  'aliases' | 'parameters' | 'acceptsSource' | 'isIntradayOnly' | 'getDefaultSource';
+  | 'aliases'
+  | 'parameters'
+  | 'acceptsSource'
+  | 'isIntradayOnly'
+  | 'readsPreviousDay'
+  | 'getDefaultSource';
 
 type IndicatorDeclaration<Field extends string = string> = Omit<
   IndicatorDefinition<Field>,
@@ -112,6 +127,7 @@ export function defineIndicator<Field extends string>(
     parameters: [],
     acceptsSource: false,
     isIntradayOnly: false,
+    readsPreviousDay: false,
     getDefaultSource: (candles) => candles.close,
     ...declaration,
   };

@@ -138,6 +138,19 @@ describe('another instrument', () => {
     expect(listValues(evaluation, 'close of "NIFTY 50"')).toEqual([null, null, null, null, null]);
   });
 
+  test.each([
+    ['close', [20, 20, null, null]],
+    ['close on 1W', [20, 20, 20, null]],
+  ])('has no %s once its next bar is over a week late', (operandText, expected) => {
+    const dates = ['2026-12-04', '2026-12-11', '2026-12-14', '2026-12-21'];
+    const evaluation = evaluateStock('1D', {
+      [STOCK_ID]: { '1D': concatCandles(dates.map((date) => createBars('1D', date, [1]))) },
+      [INDEX_ID]: { '1D': createBars('1D', '2026-12-04', [20]) },
+    });
+
+    expect(listValues(evaluation, `${operandText} of "NIFTY 50"`)).toEqual(expected);
+  });
+
   test('is loaded once for all evaluated instruments', () => {
     const context = createContext('1m', { ...store, 'NSE:TCS': store[STOCK_ID] });
     const getCandles = jest.fn(context.getCandles);

@@ -20,7 +20,12 @@ test.each([
   ['nested warm-ups add up', 'SMA(SMA(20)[5] + 1, 10) > 1', { '5m': 35 }],
   ['a warm-up stops at 2,500 bars', 'EMA(EMA(500), 500) > 1', { '5m': 2500 }],
   ['a longer time frame needs its last closed bar too', 'SMA(20) on 1h > 1', { '5m': 0, '1h': 21 }],
-  ['weeks are fetched as days', 'close[3] on 1W > 1', { '5m': 0, '1D': 20 }],
+  [
+    'weeks are fetched as days, the forming week included',
+    'close[3] on 1W > 1',
+    { '5m': 0, '1D': 25 },
+  ],
+  ['a pivot needs day bars', 'Pivot > 1', { '5m': 150, '1D': 3 }],
   [
     "a source's time frame covers its parent's warm-up",
     'SMA(close on 1D, 150) > 1',
@@ -56,4 +61,12 @@ test.each([1, 20, 250, 600])('daily history holds at least %i bars of warm-up', 
   const historyStart = getHistoryStart({ timeframe: '1D', warmUpBars }, SCHEDULES.stock, time[699]);
 
   expect(699 - findLowerBound(time, historyStart)).toBeGreaterThanOrEqual(warmUpBars);
+});
+
+test('on the last day of a month, history holds the whole previous month', () => {
+  const [requirement] = listDataRequirements([parseGroup('close > high on 1M')], '1D', [STOCK_ID]);
+
+  expect(
+    getHistoryStart(requirement, SCHEDULES.stock, parseTime('2026-08-31')),
+  ).toBeLessThanOrEqual(parseTime('2026-07-01'));
 });

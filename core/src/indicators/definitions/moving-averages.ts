@@ -61,7 +61,7 @@ export const MOVING_AVERAGES: readonly IndicatorDefinition[] = [
     key: 'sma',
     name: 'Simple Moving Average',
     shortName: 'SMA',
-    aliases: ['MA', 'DMA', 'Average', 'Avg'],
+    aliases: ['MA', 'DMA', 'MovingAverage', 'Average', 'Avg'],
     description: 'The plain average of the last bars.',
     period: definePeriod(20),
     getWarmUp: (period) => period,

@@ -1,8 +1,8 @@
-import type { Candles } from '../../market';
 import { computeRange, computeTypicalPrice } from '../formulas/bar-prices';
 import { computePreviousDayValue } from '../formulas/day-values';
 import {
   defineIndicator,
+  type FormulaInput,
   type IndicatorDefinition,
   type IndicatorOutput,
   type IndicatorValues,
@@ -27,12 +27,12 @@ function defineLevelOutput<Field extends string>(field: Field): IndicatorOutput<
 }
 
 function summarisePreviousDay(
-  candles: Candles,
+  input: FormulaInput,
 ): IndicatorValues<'high' | 'low' | 'close' | 'pivot' | 'range'> {
   const day = {
-    high: computePreviousDayValue(candles, 'high'),
-    low: computePreviousDayValue(candles, 'low'),
-    close: computePreviousDayValue(candles, 'close'),
+    high: computePreviousDayValue(input, 'high'),
+    low: computePreviousDayValue(input, 'low'),
+    close: computePreviousDayValue(input, 'close'),
   };
   return { ...day, pivot: computeTypicalPrice(day), range: computeRange(day) };
 }
@@ -46,9 +46,10 @@ export const PIVOT_INDICATORS: readonly IndicatorDefinition[] = [
     category: 'session',
     description: "Today's classic support and resistance levels, from the previous day's prices.",
     outputs: PIVOT_OUTPUTS,
+    readsPreviousDay: true,
     warmUp: getPreviousDayWarmUp,
-    formula: (candles) => {
-      const { high, low, pivot, range } = summarisePreviousDay(candles);
+    formula: (input) => {
+      const { high, low, pivot, range } = summarisePreviousDay(input);
       const r1 = addSeries(pivot, subtractSeries(pivot, low));
       const s1 = addSeries(pivot, subtractSeries(pivot, high));
       return {
@@ -75,9 +76,10 @@ export const PIVOT_INDICATORS: readonly IndicatorDefinition[] = [
       definePriceOutput('bottom', 'Bottom'),
       { ...defineOutput('width', 'Width', NON_NEGATIVE_RANGE), unit: 'percent' },
     ],
+    readsPreviousDay: true,
     warmUp: getPreviousDayWarmUp,
-    formula: (candles) => {
-      const { high, low, pivot } = summarisePreviousDay(candles);
+    formula: (input) => {
+      const { high, low, pivot } = summarisePreviousDay(input);
       const halfWidth = computeAbsolute(subtractSeries(pivot, computeMidpoint(high, low)));
       return {
         pivot,
@@ -95,9 +97,10 @@ export const PIVOT_INDICATORS: readonly IndicatorDefinition[] = [
     description:
       "Levels around the previous day's close: R3 and S3 for turns, R4 and S4 for breakouts.",
     outputs: (['r1', 'r2', 'r3', 'r4', 's1', 's2', 's3', 's4'] as const).map(defineLevelOutput),
+    readsPreviousDay: true,
     warmUp: getPreviousDayWarmUp,
-    formula: (candles) => {
-      const { close, range } = summarisePreviousDay(candles);
+    formula: (input) => {
+      const { close, range } = summarisePreviousDay(input);
       const computeLevel = (divisor: number): Float64Array =>
         addScaledSeries(close, range, 1.1 / divisor);
       return {
@@ -119,9 +122,10 @@ export const PIVOT_INDICATORS: readonly IndicatorDefinition[] = [
     category: 'session',
     description: "Levels at 38.2%, 61.8% and 100% of the previous day's range from the pivot.",
     outputs: PIVOT_OUTPUTS,
+    readsPreviousDay: true,
     warmUp: getPreviousDayWarmUp,
-    formula: (candles) => {
-      const { pivot, range } = summarisePreviousDay(candles);
+    formula: (input) => {
+      const { pivot, range } = summarisePreviousDay(input);
       const computeLevel = (ratio: number): Float64Array => addScaledSeries(pivot, range, ratio);
       return {
         pp: pivot,

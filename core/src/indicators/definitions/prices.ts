@@ -35,7 +35,7 @@ export const PRICE_INDICATORS: readonly IndicatorDefinition[] = [
       key: 'close',
       name: 'Close',
       shortName: 'close',
-      aliases: ['price', 'LTP'],
+      aliases: ['price', 'LTP', 'CMP'],
       description: 'The last price of the bar.',
     },
     ({ close }) => close,

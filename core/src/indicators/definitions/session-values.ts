@@ -38,6 +38,7 @@ function definePreviousDayPrice(column: DayColumn, naming: IndicatorNaming): Ind
     ...naming,
     category: 'session',
     outputs: [PRICE_OUTPUT],
+    readsPreviousDay: true,
     warmUp: getPreviousDayWarmUp,
     formula: (candles) => ({ value: computePreviousDayValue(candles, column) }),
   });
@@ -51,6 +52,7 @@ function defineChangeFromPreviousClose(
     ...naming,
     category: 'session',
     outputs: [definePercentOutput()],
+    readsPreviousDay: true,
     warmUp: getPreviousDayWarmUp,
     formula: (candles) => ({
       value: computePercentDifference(
@@ -89,7 +91,7 @@ export const SESSION_INDICATORS: readonly IndicatorDefinition[] = [
     outputs: [definePriceOutput('high', 'High'), definePriceOutput('low', 'Low')],
     isIntradayOnly: true,
     warmUp: getCurrentDayWarmUp,
-    formula: (input, [minutes]) => computeOpeningRange(input, input.timeframe, minutes),
+    formula: (input, [minutes]) => computeOpeningRange(input, minutes),
   }),
   defineDayPrice('open', {
     key: 'dayOpen',
@@ -149,7 +151,7 @@ export const SESSION_INDICATORS: readonly IndicatorDefinition[] = [
     name: "Previous Day's Close",
     shortName: 'PrevDayClose',
     aliases: ['PDC', 'PreviousDayClose', 'YesterdayClose'],
-    description: 'The close of the last bar of the previous trading day.',
+    description: 'The closing price of the previous trading day.',
   }),
   defineChangeFromPreviousClose('open', {
     key: 'gap',

@@ -55,7 +55,7 @@ export const VOLATILITY_INDICATORS: readonly IndicatorDefinition[] = [
     key: 'bbands',
     name: 'Bollinger Bands',
     shortName: 'BBands',
-    aliases: ['BB', 'Bollinger'],
+    aliases: ['BB', 'Bollinger', 'BollingerBand'],
     category: 'volatility',
     description: 'Bands around an average that widen when the price swings more.',
     parameters: [...BOLLINGER_PARAMETERS, defineAverageType('SMA')],

@@ -1,13 +1,13 @@
 import {
   type Candles,
   DAY_MS,
+  findLowerBound,
   getDayStart,
   isIntraday,
   MINUTE_MS,
   MINUTES_PER_BAR,
-  type OperandTimeframe,
 } from '../../market';
-import type { IndicatorValues } from '../indicator-definition';
+import type { FormulaInput, IndicatorValues } from '../indicator-definition';
 import { allocateMissing, gatherValues, lagSeries } from '../kernels';
 
 export type DayColumn = 'open' | 'high' | 'low' | 'close' | 'volume';
@@ -17,10 +17,23 @@ export function computeDayValue(candles: Candles, column: DayColumn): Float64Arr
   return accumulateDayColumn(candles, column, findDayStartIndexes(candles.time));
 }
 
-/** Returns, for each bar, `column` of the last earlier day that has bars. */
-export function computePreviousDayValue(candles: Candles, column: DayColumn): Float64Array {
-  const dayStarts = findDayStartIndexes(candles.time);
-  return gatherValues(lagSeries(accumulateDayColumn(candles, column, dayStarts)), dayStarts);
+/**
+ * Returns, for each bar, `column` of the last earlier day that traded: from its bar in `dayBars`,
+ * or from the chart's own bars if it has none there.
+ */
+export function computePreviousDayValue(input: FormulaInput, column: DayColumn): Float64Array {
+  const { time, dayBars } = input;
+  const dayStarts = findDayStartIndexes(time);
+  const values = lagSeries(accumulateDayColumn(input, column, dayStarts));
+  for (let index = 0; index < time.length; index++) {
+    if (dayStarts[index] !== index) continue;
+    const dayBarIndex = findLowerBound(dayBars.time, getDayStart(time[index])) - 1;
+    const previousDayStart = index > 0 ? getDayStart(time[index - 1]) : -Infinity;
+    if (dayBarIndex >= 0 && dayBars.time[dayBarIndex] >= previousDayStart) {
+      values[index] = dayBars[column][dayBarIndex];
+    }
+  }
+  return gatherValues(values, dayStarts);
 }
 
 export function computeVwap({ time, high, low, close, volume }: Candles): Float64Array {
@@ -44,28 +57,28 @@ export function computeVwap({ time, high, low, close, volume }: Candles): Float6
 }
 
 /**
- * The range starts at the day's first bar, which also suits special sessions. It is missing
- * throughout unless whole bars of `timeframe` cover exactly `minutes`.
+ * The range covers `minutes` from the market's open. It is missing on a day without a bar in that
+ * span, and throughout unless whole bars of `timeframe` cover exactly `minutes`.
  */
 export function computeOpeningRange(
-  candles: Candles,
-  timeframe: OperandTimeframe,
+  input: FormulaInput,
   minutes: number,
 ): IndicatorValues<'high' | 'low'> {
-  const { time } = candles;
+  const { time, timeframe, getOpenTime } = input;
   const high = allocateMissing(time.length);
   const low = allocateMissing(time.length);
   if (!isIntraday(timeframe) || minutes % MINUTES_PER_BAR[timeframe] !== 0) return { high, low };
 
   const barDuration = MINUTES_PER_BAR[timeframe] * MINUTE_MS;
   const dayStarts = findDayStartIndexes(time);
-  const dayHigh = accumulateDayColumn(candles, 'high', dayStarts);
-  const dayLow = accumulateDayColumn(candles, 'low', dayStarts);
-  let lastIndexInRange = 0;
+  const dayHigh = accumulateDayColumn(input, 'high', dayStarts);
+  const dayLow = accumulateDayColumn(input, 'low', dayStarts);
+  let rangeEnd = 0;
+  let lastIndexInRange = -1;
   for (let index = 0; index < time.length; index++) {
-    const rangeEnd = time[dayStarts[index]] + minutes * MINUTE_MS;
+    if (dayStarts[index] === index) rangeEnd = getOpenTime(time[index]) + minutes * MINUTE_MS;
     if (time[index] < rangeEnd) lastIndexInRange = index;
-    if (time[index] + barDuration < rangeEnd) continue;
+    if (time[index] + barDuration < rangeEnd || lastIndexInRange < dayStarts[index]) continue;
     high[index] = dayHigh[lastIndexInRange];
     low[index] = dayLow[lastIndexInRange];
   }
