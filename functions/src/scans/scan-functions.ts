@@ -11,8 +11,8 @@ import { createCallable, HEAVY_FUNCTION_OPTIONS, type ServerContext } from '../p
 import { deleteScanner } from './delete-scanner';
 import { runLiveScans } from './run-live-scans';
 import { enqueueScan } from './scan-job';
-import { getLiveScanReference } from './scan-store';
 import { startLiveScan } from './start-live-scan';
+import { stopLiveScan } from './stop-live-scan';
 
 export function createScanFunctions(context: ServerContext): Record<string, unknown> {
   return {
@@ -27,7 +27,7 @@ export function createScanFunctions(context: ServerContext): Record<string, unkn
     }),
 
     stopLiveScan: createCallable(stopLiveScanCall, async ({ userId }, { scannerId }) => {
-      await getLiveScanReference(context.db, userId, scannerId).delete();
+      await stopLiveScan(context, userId, scannerId);
       return {};
     }),
 
