@@ -7,6 +7,9 @@ import { AppIcon, AppText, MessageView } from '@/shared/components';
 import { formatDate, formatInstrumentId } from '@candlewright/core/format';
 import { type Instrument, type InstrumentId, parseExchangeDate } from '@candlewright/core/market';
 
+/** About two rows beyond the screen, because each keystroke renders every mounted row. */
+const DRAW_DISTANCE = 120;
+
 interface InstrumentRowProps {
   instrument: Instrument;
   /** Undefined makes the row a button instead of a checkbox. */
@@ -85,6 +88,7 @@ export function InstrumentList({
       ref={listRef}
       data={instruments}
       keyExtractor={({ id }) => id}
+      drawDistance={DRAW_DISTANCE}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={

@@ -2,34 +2,36 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { CandleChart } from '@/shared/charts';
-import { AppText, ErrorNotice, Panel, RemoteView } from '@/shared/components';
+import type { QuoteBatch } from '@/features/instruments';
+import { AppText, ErrorNotice, RemoteView } from '@/shared/components';
 import { mergeClasses } from '@/shared/utils/merge-classes';
-import { formatInstrumentId } from '@candlewright/core/format';
 import type { Instrument, Timeframe } from '@candlewright/core/market';
-import { buildLiveCandles, type LivePrice } from '@candlewright/core/technicals';
 
 import { useTechnicals } from '../hooks/useTechnicals';
 
+import { PriceChartPanel } from './PriceChartPanel';
 import { VerdictPanel } from './VerdictPanel';
 import { VoteTable } from './VoteTable';
 
-// Quotes arrive more often than votes, and need not render the tables again.
+// A new quote changes only the chart, and a tap on a time frame changes none of these at first.
+const MemoizedVerdictPanel = memo(VerdictPanel);
+const MemoizedPriceChartPanel = memo(PriceChartPanel);
 const MemoizedVoteTable = memo(VoteTable);
 
 interface TechnicalsReportProps {
   instrument: Instrument;
   timeframe: Timeframe;
-  livePrice: LivePrice | undefined;
+  quoteBatch: QuoteBatch | undefined;
 }
 
 /** While another time frame loads, the last one stays in place, dimmed. */
 export function TechnicalsReport({
-  instrument: { id, tickSize },
+  instrument,
   timeframe,
-  livePrice,
+  quoteBatch,
 }: TechnicalsReportProps): ReactNode {
   const { t } = useTranslation('technicals');
+  const { id, tickSize } = instrument;
   const source = useTechnicals({ instrumentId: id, timeframe });
   return (
     <RemoteView source={source}>
@@ -39,18 +41,13 @@ export function TechnicalsReport({
           testID={`technicals-${id}-${technicals.timeframe}`}
           className={mergeClasses('gap-4', source.isSwitching ? 'opacity-40' : 'opacity-100')}
         >
-          <VerdictPanel technicals={technicals} />
+          <MemoizedVerdictPanel technicals={technicals} />
           {source.error && <ErrorNotice error={source.error} onRetry={source.refetch} />}
-          <Panel>
-            <CandleChart
-              label={formatInstrumentId(id)}
-              candles={buildLiveCandles(technicals, livePrice)}
-              timeframe={technicals.timeframe}
-              tickSize={tickSize}
-              showsLastPrice
-              height={220}
-            />
-          </Panel>
+          <MemoizedPriceChartPanel
+            instrument={instrument}
+            technicals={technicals}
+            quoteBatch={quoteBatch}
+          />
           <MemoizedVoteTable
             title={t('table.oscillators')}
             group={technicals.summary.oscillators}

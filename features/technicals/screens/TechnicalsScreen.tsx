@@ -28,7 +28,6 @@ export function TechnicalsScreen(): ReactNode {
   const quoteBatch = useQuotes(isHydrated ? [instrumentId, ...starredIds] : []).data;
   if (!isHydrated) return null;
 
-  const quote = quoteBatch?.quotes.get(instrumentId);
   const symbol = formatInstrumentId(instrumentId);
   const isStarred = starredIds.includes(instrumentId);
   const isTradable =
@@ -57,7 +56,7 @@ export function TechnicalsScreen(): ReactNode {
           key={instrument.id}
           instrument={instrument}
           timeframe={timeframe}
-          livePrice={quoteBatch && quote && { price: quote.lastPrice, asOf: quoteBatch.asOf }}
+          quoteBatch={quoteBatch}
         />
       </>
     );
