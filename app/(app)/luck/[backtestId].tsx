@@ -1,0 +1,1 @@
+export { LuckScreen as default } from '@/features/luck';

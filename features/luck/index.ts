@@ -1,0 +1,1 @@
+export { LuckScreen } from './screens/LuckScreen';
