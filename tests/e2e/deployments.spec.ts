@@ -14,6 +14,7 @@ import {
 } from './deployment-steps';
 import { getButton, getField, getVisibleText, signIn } from './support/actions';
 import { expect, test } from './support/fixtures';
+import { submitTicket } from './support/order-ticket';
 
 test.beforeEach(() => setStockPrice(99));
 test.afterEach(({ user }) => stopDeployments(getStackContext(), user.userId));
@@ -80,7 +81,7 @@ test(
       'Open',
     ).click();
     await getButton(page, 'Place order').click();
-    await getButton(page, 'Submit buy order').click();
+    await submitTicket(page);
     await expect(page).toHaveURL(/\/orders/);
     await expect(getVisibleText(page, /^Pending$/).first()).toBeVisible();
     await brokerControl.releaseOrders(account);

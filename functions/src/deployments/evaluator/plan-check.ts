@@ -8,7 +8,7 @@ import {
   toExchangeDate,
 } from '@candlewright/core/market';
 
-import { listNamedInstrumentIds } from '../../backtests';
+import { getContractSelection, listNamedInstrumentIds } from '../../backtests';
 import type { CandleRequest } from '../../market-data';
 import type { MarketDirectory } from '../market-directory';
 
@@ -47,6 +47,7 @@ export function listDueInstruments(
   if (!isRunning(deployment.state)) return [];
   const { rules, history, simulation } = deployment;
   const to = toExchangeDate(asOf);
+  const selection = getContractSelection(rules);
 
   function createNeed(
     instrumentId: InstrumentId,
@@ -55,11 +56,11 @@ export function listDueInstruments(
     stepTimeframe: Timeframe,
   ): CandleNeed {
     const contract = directory.findContract(instrumentId);
-    const isContinuous = rules.dynamicContracts && contract?.expiry !== undefined;
+    const isContinuous = selection.isContinuous && contract?.expiry !== undefined;
     const readTimeframe =
       compareTimeframes(timeframe, stepTimeframe) > 0 ? timeframe : stepTimeframe;
     return {
-      request: { instrumentId, timeframe, from, to, isContinuous },
+      request: { instrumentId, timeframe, from, to, ...selection },
       seriesKey: `${contract?.id ?? instrumentId}/${timeframe}/${isContinuous}`,
       minFetchedAt:
         getLatestCloseTime(directory.getSchedule(instrumentId), readTimeframe, asOf) +
