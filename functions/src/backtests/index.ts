@@ -5,6 +5,6 @@ export {
   type LoadedMarket,
   loadSimulationMarket,
 } from './load-simulation-market';
-export { planCandleRequests } from './plan-candle-requests';
+export { getContractSelection, planCandleRequests } from './plan-candle-requests';
 export { readStrategy } from './read-strategy';
 export { deleteStrategyBacktests } from './result-store';

@@ -30,6 +30,17 @@ interface HistorySpan {
   historyStart: number;
 }
 
+/**
+ * Intraday bars exist only for listed contracts. An intraday strategy therefore reads that same
+ * contract's day bars, or `high on 1D` would be the price of another contract.
+ */
+export function getContractSelection({
+  dynamicContracts,
+  timeframe,
+}: StrategyRules): Required<Pick<CandleRequest, 'isDynamic' | 'isContinuous'>> {
+  return { isDynamic: dynamicContracts, isContinuous: dynamicContracts && !isIntraday(timeframe) };
+}
+
 /** Returns one request for each instrument and time frame that a simulation reads. */
 export function planCandleRequests(
   { rules, startTime, endTime }: SimulationSpan,
@@ -67,6 +78,6 @@ export function planCandleRequests(
     timeframe,
     from: toExchangeDate(historyStart),
     to: toExchangeDate(endTime - 1),
-    isContinuous: rules.dynamicContracts,
+    ...getContractSelection(rules),
   }));
 }

@@ -18,10 +18,9 @@ export interface CandleRequest {
   /** Whole days, both inclusive. Days after today are ignored. */
   from: ExchangeDate;
   to: ExchangeDate;
-  /**
-   * For a dynamic contract: reads the root's nearest contract, with expired contracts' bars where
-   * the broker has them. Has no effect on a stock or an index.
-   */
+  /** Reads the nearest contract of a future's root. Has no effect on a stock or an index. */
+  isDynamic?: boolean;
+  /** Like `isDynamic`, and also includes expired contracts' bars where the broker has them. */
   isContinuous?: boolean;
 }
 

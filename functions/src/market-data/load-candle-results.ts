@@ -117,9 +117,10 @@ function groupIntoSeries(
   const unlistedRequests: CandleRequest[] = [];
   for (const request of requests) {
     const { instrumentId, timeframe } = request;
-    const instrument = request.isContinuous
-      ? master.findNearestContract(instrumentId)
-      : master.findInstrument(instrumentId);
+    const instrument =
+      request.isDynamic === true || request.isContinuous === true
+        ? master.findNearestContract(instrumentId)
+        : master.findInstrument(instrumentId);
     if (!instrument) {
       unlistedRequests.push(request);
       continue;
