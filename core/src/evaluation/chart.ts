@@ -9,7 +9,6 @@ import {
   type InstrumentId,
   isIntraday,
   type OperandTimeframe,
-  parseInstrumentId,
   sliceCandlesByTime,
   type Timeframe,
 } from '../market';
@@ -78,19 +77,12 @@ export function getOrCompute<Key, Value>(
   return value;
 }
 
-/**
- * True if `definition` takes the previous day from day bars when computed on this chart. A future's
- * day bars may be a continuous history, in which the previous day can be another contract's.
- */
+/** True if `definition` needs the instrument's day bars besides its bars of `timeframe`. */
 export function needsDayBars(
   definition: IndicatorDefinition,
-  { instrumentId, timeframe }: Pick<Chart, 'instrumentId' | 'timeframe'>,
+  timeframe: OperandTimeframe,
 ): boolean {
-  return (
-    definition.readsPreviousDay &&
-    isIntraday(timeframe) &&
-    parseInstrumentId(instrumentId).expiry === undefined
-  );
+  return definition.readsPreviousDay && isIntraday(timeframe);
 }
 
 /** Returns a lookup that builds each chart once. */

@@ -73,7 +73,7 @@ export function listDataRequirements(
 function listOperandRequirements(operand: Operand, parent: ChartRequirement): ChartRequirement[] {
   const requirement = isIndicatorRef(operand) ? getIndicatorRequirement(operand, parent) : parent;
   const readsDayBars =
-    isIndicatorRef(operand) && needsDayBars(getIndicator(operand.key), requirement);
+    isIndicatorRef(operand) && needsDayBars(getIndicator(operand.key), requirement.timeframe);
   return [
     requirement,
     ...(readsDayBars ? [getIndicatorRequirement(DAY_CLOSE, requirement)] : []),

@@ -57,7 +57,7 @@ function computeOutput(
       candles: chart.bars,
       params,
       timeframe: chart.timeframe,
-      dayBars: needsDayBars(definition, chart)
+      dayBars: needsDayBars(definition, chart.timeframe)
         ? getChart(chart.instrumentId, '1D').bars
         : undefined,
       getOpenTime: (time) => chart.schedule.getDay(time).openTime,

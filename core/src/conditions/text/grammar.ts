@@ -3,6 +3,7 @@ import { isUndefined, omitBy, once } from 'es-toolkit';
 
 import { type Comparator, COMPARATORS, type ConditionGroup } from '../condition-tree';
 
+import { canChain } from './comparison-chain';
 import { TOKEN_TYPES } from './lexer';
 import { createSyntaxError } from './syntax-errors';
 import {
@@ -20,19 +21,6 @@ import * as Tokens from './tokens';
 
 type LeadingPeriod = Pick<IndicatorNode, 'leadingNumber' | 'leadingUnit'> &
   Pick<Qualifiers, 'timeframe'>;
-
-const CHAINABLE_COMPARATORS: readonly (readonly Comparator[])[] = [
-  ['gt', 'gte'],
-  ['lt', 'lte'],
-];
-
-function canChain(previous: Comparator, nextToken: IToken): boolean {
-  return CHAINABLE_COMPARATORS.some(
-    (set) =>
-      set.includes(previous) &&
-      isToken(nextToken, ...set.map((name) => Tokens.COMPARATOR_TOKENS[name])),
-  );
-}
 
 /** Rules are in order of precedence, loosest first. */
 class ConditionParser extends EmbeddedActionsParser {
