@@ -21,7 +21,7 @@ const TIE_TOLERANCE_RUPEES = 0.005;
  */
 export function rankAgainstChance(
   trades: readonly Pick<Trade, 'pnl' | 'costs' | 'holdBars'>[],
-  runs: readonly RandomRun[],
+  runs: readonly Pick<RandomRun, 'pnl' | 'holdBars'>[],
   capital: number,
 ): Chance {
   const pnl = sumBy(trades, (trade) => trade.pnl);

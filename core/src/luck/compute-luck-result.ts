@@ -8,8 +8,9 @@ import { rankAgainstChance } from './chance';
 import { measureDependence } from './dependence';
 import { GRID_CELLS } from './level-grid';
 import type { LuckResult, PeriodOutcomes } from './luck-result';
-import { chooseRunCount, RandomRunSampler } from './random-runs';
+import { RandomRunSampler } from './random-runs';
 import { resampleDays } from './resampling';
+import { chooseRunCount } from './run-count';
 import { type MarketLoader, simulateCell, splitBacktest } from './sensitivity';
 
 interface LuckOptions {
@@ -25,7 +26,7 @@ export async function computeLuckResult(
   const { settings, report } = baseline;
   const split = await splitBacktest(baseline, loadMarket);
   const sampler = new RandomRunSampler(baseline);
-  const runCount = chooseRunCount(sampler.estimateStepsPerRun());
+  const runCount = chooseRunCount(sampler.estimateWorkload());
   const simulationCount = runCount + (split ? 2 * GRID_CELLS.length : 0);
   let completedCount = 0;
 

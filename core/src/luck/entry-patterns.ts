@@ -2,66 +2,47 @@ import { groupBy, meanBy } from 'es-toolkit';
 
 import { findLowerBound } from '../market';
 import type { Trade } from '../metrics';
-import {
-  calculateTradeValue,
-  listEligibleBarIndices,
-  type PreparedInstrument,
-} from '../simulation';
+import { calculateTradeValue } from '../simulation';
 
 import type { Baseline } from './baseline';
+import { TradeTable } from './trade-table';
 
 /** Histories count as alike if their lengths round to the same tenth of the longest. */
 const LENGTH_CLASS_COUNT = 10;
 
 /** When the backtest entered one instrument, and when it could have. */
 export interface EntryPattern {
-  instrument: PreparedInstrument;
-  eligibleBarIndices: Int32Array;
-  /** Each entry's position among the eligible bars, as a fraction of their number. */
+  table: TradeTable;
+  /** Each entry's row in `table`, as a fraction of the row count. */
   entryPositions: readonly number[];
   /** The mean of the trades' entry values, in rupees. */
   tradeValue: number;
 }
 
-function createEntryPattern(
-  { prepared, settings }: Baseline,
-  instrument: PreparedInstrument,
-  trades: readonly Trade[],
-): EntryPattern {
-  const eligibleBarIndices = listEligibleBarIndices(prepared, instrument, settings.capital);
-  const eligibleTimes = new Float64Array(eligibleBarIndices).map(
-    (barIndex) => instrument.bars.time[barIndex],
-  );
-  return {
-    instrument,
-    eligibleBarIndices,
-    // The middle of a bar's interval converts back to the same index despite rounding.
-    entryPositions: trades.map(
-      ({ entryBarTime }) =>
-        (findLowerBound(eligibleTimes, entryBarTime) + 0.5) / eligibleTimes.length,
-    ),
-    tradeValue:
-      trades.length > 0
-        ? meanBy(trades, (trade) => calculateTradeValue(trade, trade.entryPrice))
-        : 0,
-  };
+function createEntryPattern(table: TradeTable, trades: readonly Trade[]): EntryPattern {
+  if (trades.length === 0) return { table, entryPositions: [], tradeValue: 0 };
+  const barIndices = new Float64Array(table.barIndices);
+  const entryPositions = trades.map(({ entryBarTime }) => {
+    const barIndex = findLowerBound(table.instrument.bars.time, entryBarTime);
+    // The middle of a row's interval converts back to the same index despite rounding.
+    return (findLowerBound(barIndices, barIndex) + 0.5) / table.rowCount;
+  });
+  const tradeValue = meanBy(trades, (trade) => calculateTradeValue(trade, trade.entryPrice));
+  return { table, entryPositions, tradeValue };
 }
 
 /** Groups the instruments that can swap entries: those of one exchange with alike histories. */
-export function groupEntryPatterns(baseline: Baseline): EntryPattern[][] {
-  const tradesById = groupBy(baseline.report.trades, ({ instrumentId }) => instrumentId);
-  const patterns = baseline.prepared.instruments
-    .map((instrument) =>
-      createEntryPattern(baseline, instrument, tradesById[instrument.instrumentId] ?? []),
-    )
-    .filter(({ eligibleBarIndices }) => eligibleBarIndices.length > 0);
-  const maxLength = Math.max(
-    ...patterns.map(({ eligibleBarIndices }) => eligibleBarIndices.length),
-  );
+export function groupEntryPatterns({ prepared, settings, report }: Baseline): EntryPattern[][] {
+  const tradesById = groupBy(report.trades, ({ instrumentId }) => instrumentId);
+  const patterns = prepared.instruments
+    .map((instrument) => new TradeTable(prepared, instrument, settings.capital))
+    .filter(({ rowCount }) => rowCount > 0)
+    .map((table) => createEntryPattern(table, tradesById[table.instrument.instrumentId] ?? []));
+  const maxRowCount = Math.max(...patterns.map(({ table }) => table.rowCount));
   return Object.values(
-    groupBy(patterns, ({ instrument, eligibleBarIndices }) => {
-      const lengthClass = Math.round((LENGTH_CLASS_COUNT * eligibleBarIndices.length) / maxLength);
-      return `${instrument.contract.exchange}/${lengthClass}`;
+    groupBy(patterns, ({ table }) => {
+      const lengthClass = Math.round((LENGTH_CLASS_COUNT * table.rowCount) / maxRowCount);
+      return `${table.instrument.contract.exchange}/${lengthClass}`;
     }),
   );
 }

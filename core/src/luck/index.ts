@@ -5,7 +5,7 @@ export { BEST_TRADE_COUNT } from './dependence';
 export * from './level-grid';
 export * from './luck-check';
 export type * from './luck-result';
-export { FULL_RUN_COUNT } from './random-runs';
+export { FULL_RUN_COUNT } from './run-count';
 export { MIN_RESAMPLED_DAYS } from './resampling';
 export { IN_SAMPLE_PCT, simulateCell } from './sensitivity';
 export * from './verdict';

@@ -1,47 +1,37 @@
-import { clamp, sumBy } from 'es-toolkit';
-
-import { type Candles, findLowerBound } from '../market';
-import { type ClosedTrade, type PreparedInstrument, simulateIsolatedTrades } from '../simulation';
+import { sumBy } from 'es-toolkit';
 
 import type { Baseline } from './baseline';
 import { type EntryPattern, groupEntryPatterns } from './entry-patterns';
+import type { RunWorkload } from './run-count';
 import { createSeededGenerator, shuffleItems } from './seeded-generator';
 import { drawTimePermutation, permuteIndices, type TimePermutation } from './time-permutation';
+import type { TradeTable } from './trade-table';
 
-export const FULL_RUN_COUNT = 1000;
-const MIN_RUN_COUNT = 200;
-const RUN_COUNT_INCREMENT = 100;
-/** The budget for all runs. It is in steps, not seconds, so that the result is reproducible. */
-const MAX_TOTAL_STEPS = 1e9;
-/** Opening and closing a trade takes about as long as following it for this many steps. */
-const OVERHEAD_STEPS_PER_TRADE = 200;
-
+/** Totals over a run's trades. */
 export interface RandomRun {
+  tradeCount: number;
   /** Rupees, before costs. */
   pnl: number;
-  /** The total over all trades. */
   holdBars: number;
+  holdSteps: number;
 }
 
-interface InstrumentTrades {
-  instrument: PreparedInstrument;
-  trades: ClosedTrade[];
-  /** The size, in rupees, of the backtest's trades that these replace. */
-  tradeValue: number;
-}
-
-export function chooseRunCount(stepsPerRun: number): number {
-  const incrementCount = Math.floor(MAX_TOTAL_STEPS / stepsPerRun / RUN_COUNT_INCREMENT);
-  return clamp(incrementCount * RUN_COUNT_INCREMENT, MIN_RUN_COUNT, FULL_RUN_COUNT);
-}
-
-/** Counts the candles that start after a trade's entry and by its exit, over all `trades`. */
-function countHeldCandles({ time }: Candles, trades: readonly ClosedTrade[]): number {
-  return sumBy(
-    trades,
-    ({ entryTime, exitTime }) =>
-      findLowerBound(time, exitTime + 1) - findLowerBound(time, entryTime + 1),
-  );
+/** The moved trades keep the size of those that they replace. */
+function moveEntries(
+  { entryPositions, tradeValue }: EntryPattern,
+  destination: TradeTable,
+  permutation: TimePermutation,
+): RandomRun {
+  const { rowCount } = destination;
+  const rowIndices = entryPositions.map((position) => Math.floor(position * rowCount));
+  const movedRowIndices = permuteIndices(permutation, rowIndices, rowCount);
+  const { pnlPct, holdBars, holdSteps } = destination.sumRows(movedRowIndices);
+  return {
+    tradeCount: movedRowIndices.length,
+    pnl: (tradeValue * pnlPct) / 100,
+    holdBars,
+    holdSteps,
+  };
 }
 
 /**
@@ -61,53 +51,28 @@ export class RandomRunSampler {
     this.patternGroups = groupEntryPatterns(baseline);
   }
 
-  drawTrades(): InstrumentTrades[] {
+  drawRun(): RandomRun {
     const permutation = drawTimePermutation(this.generator);
-    return this.patternGroups.flatMap((patterns) =>
+    const parts = this.patternGroups.flatMap((patterns) =>
       shuffleItems(patterns, this.generator).map((source, index) =>
-        this.simulateMovedEntries(source, patterns[index], permutation),
+        moveEntries(source, patterns[index].table, permutation),
       ),
     );
-  }
-
-  drawRun(): RandomRun {
-    const results = this.drawTrades();
     return {
-      pnl: sumBy(
-        results,
-        ({ trades, tradeValue }) => (tradeValue * sumBy(trades, ({ pnlPct }) => pnlPct)) / 100,
-      ),
-      holdBars: sumBy(results, ({ instrument, trades }) =>
-        countHeldCandles(instrument.bars, trades),
-      ),
+      tradeCount: sumBy(parts, ({ tradeCount }) => tradeCount),
+      pnl: sumBy(parts, ({ pnl }) => pnl),
+      holdBars: sumBy(parts, ({ holdBars }) => holdBars),
+      holdSteps: sumBy(parts, ({ holdSteps }) => holdSteps),
     };
   }
 
   /** Draws a pilot run, because random entries can be held far longer than the strategy's. */
-  estimateStepsPerRun(): number {
-    return sumBy(
-      this.drawTrades(),
-      ({ instrument, trades }) =>
-        countHeldCandles(instrument.steps, trades) + trades.length * OVERHEAD_STEPS_PER_TRADE,
-    );
-  }
-
-  private simulateMovedEntries(
-    source: EntryPattern,
-    { instrument, eligibleBarIndices }: EntryPattern,
-    permutation: TimePermutation,
-  ): InstrumentTrades {
-    const { prepared, settings } = this.baseline;
-    const { length } = eligibleBarIndices;
-    const indices = source.entryPositions.map((position) => Math.floor(position * length));
-    const entryBarIndices = permuteIndices(permutation, indices, length).map(
-      (index) => eligibleBarIndices[index],
-    );
-    const trades = simulateIsolatedTrades(
-      prepared,
-      { ...instrument, entryBarIndices },
-      settings.capital,
-    );
-    return { instrument, trades, tradeValue: source.tradeValue };
+  estimateWorkload(): RunWorkload {
+    const { tradeCount, holdSteps } = this.drawRun();
+    return {
+      tradeCount,
+      stepsPerTrade: holdSteps / Math.max(tradeCount, 1),
+      eligibleBarCount: sumBy(this.patternGroups.flat(), ({ table }) => table.rowCount),
+    };
   }
 }

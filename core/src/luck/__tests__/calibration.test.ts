@@ -39,6 +39,24 @@ test('instruments that move and signal together do not make luck look like an ed
   expect(calculatePassRate(scenarios)).toBeLessThanOrEqual(0.1);
 });
 
+test('buying dips and holding until they recover is not mistaken for an edge', () => {
+  const left = { key: 'rsi', params: [14] };
+  const scenarios = SEEDS.map((seed) =>
+    createWalkScenario(
+      range(5).map((index) =>
+        generateWalk({ seed: 5 * seed + index, tradeCount: 30 }).slice(0, 300),
+      ),
+      {
+        entry: { op: 'and', items: [{ left, comparator: 'lt', right: 30 }] },
+        exit: { op: 'and', items: [{ left, comparator: 'gt', right: 50 }] },
+        stopLossPct: 10,
+        targetPct: 20,
+      },
+    ),
+  );
+  expect(calculatePassRate(scenarios)).toBeLessThanOrEqual(0.1);
+});
+
 describe('with a planted edge', () => {
   const scenarios = SEEDS.map((seed) =>
     createWalkScenario([generateWalk({ seed, hasEdge: true })]),

@@ -1,12 +1,15 @@
+import { range } from 'es-toolkit';
 import { uniformFloat64 } from 'pure-rand/distribution/uniformFloat64';
 import { xoroshiro128plus } from 'pure-rand/generator/xoroshiro128plus';
 
 import { computeBaseline, computeLuckResult } from '..';
+import { createCandlesFromRows } from '../../market';
 import { DEFAULT_SLIPPAGE_PCT } from '../../metrics';
 import {
   type Bar,
   buildInput,
   createDays,
+  createFlatBar,
   ENTRY,
   type Scenario,
 } from '../../simulation/__tests__/scenario';
@@ -17,6 +20,7 @@ const DAILY_VOLATILITY_PCT = 1.5;
 /** Gives a mean gain of half a trade's standard deviation, which calibration.test.ts verifies. */
 const EDGE_DRIFT_PCT = 0.29;
 const SIGNAL_PROBABILITY = 0.1;
+const DAY_TIMES = createDays(range(2500).map(() => createFlatBar(1))).time;
 
 interface WalkOptions {
   seed: number;
@@ -48,10 +52,24 @@ export function generateWalk({ seed, tradeCount = 100, hasEdge = false }: WalkOp
   return bars;
 }
 
+/** Unlike `createDays`, steps through the calendar once for all walks. */
+function createWalkDays(bars: Bar[]) {
+  return createCandlesFromRows(
+    bars.map(([open, high, low, close, signal = 0], index) => [
+      DAY_TIMES[index],
+      open,
+      high,
+      low,
+      close,
+      signal,
+    ]),
+  );
+}
+
 export function createWalkScenario(walks: Bar[][], rules?: Scenario['rules']): Scenario {
   return {
     candles: Object.fromEntries(
-      walks.map((bars, index) => [`NSE:WALK${index}`, { '1D': createDays(bars) }]),
+      walks.map((bars, index) => [`NSE:WALK${index}`, { '1D': createWalkDays(bars) }]),
     ),
     rules: {
       stopLossPct: LEVEL_PCT,
