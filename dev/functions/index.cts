@@ -3,14 +3,23 @@ import path from 'node:path';
 
 import { createFunctions } from '@candlewright/functions';
 import { HEAVY_FUNCTION_OPTIONS, parseServerSettings } from '@candlewright/functions/platform';
-import { once } from 'es-toolkit';
+import { mapValues, once, pick } from 'es-toolkit';
 import { onRequest } from 'firebase-functions/https';
 import type { ScheduleFunction } from 'firebase-functions/scheduler';
+import type { CloudEvent, CloudFunction } from 'firebase-functions/v2/core';
 
 import { connectAdmin } from '../stack/connect-admin';
 import { recordPush } from '../stack/control-client';
 import { openSharedClock } from '../stack/shared-clock';
 import { createLocalPurchaseVerifier } from '../stand-ins/local-purchase-verifier';
+
+const TRIGGER_NAMES = [
+  'processBacktest',
+  'processLuckCheck',
+  'processScan',
+  'resumeJob',
+  'runEvaluationJob',
+];
 
 // This entry runs bundled, from a subdirectory of the cache directory.
 const cacheDirectory = path.dirname(__dirname);
@@ -37,4 +46,14 @@ const runSchedule = onRequest(HEAVY_FUNCTION_OPTIONS, async (request, response) 
   response.json({});
 });
 
-module.exports = { ...functions, runSchedule };
+// The Firestore emulator delivers one event at a time and waits for its handler, so a long job would
+// block every other trigger. These handlers return at once, and the job continues in their process.
+const detachedTriggers = mapValues(pick(functions, TRIGGER_NAMES), (value) => {
+  const trigger = value as CloudFunction<CloudEvent<unknown>>;
+  return Object.assign(
+    (event: CloudEvent<unknown>) => void trigger(event).catch(console.error),
+    trigger,
+  );
+});
+
+module.exports = { ...functions, ...detachedTriggers, runSchedule };

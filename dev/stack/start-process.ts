@@ -6,7 +6,8 @@ import { execa } from 'execa';
 import { SetupError } from './prerequisites';
 import { registerCleanup } from './run-script';
 
-const SHUTDOWN_TIMEOUT_MS = 20_000;
+// The Firebase CLI waits up to a minute for running functions. Killed sooner, it orphans Firestore.
+const SHUTDOWN_TIMEOUT_MS = 90_000;
 
 export interface ProcessOptions {
   command: string;

@@ -28,7 +28,11 @@ export function buildCandles(
 }
 
 export function allocateCandles(barCount: number): Candles {
-  return buildCandles(() => new Float64Array(barCount));
+  // One buffer for all columns: allocating a buffer costs more than filling a short column.
+  const values = new Float64Array(barCount * CANDLE_COLUMNS.length);
+  return buildCandles((_column, index) =>
+    values.subarray(index * barCount, (index + 1) * barCount),
+  );
 }
 
 export function createCandlesFromRows(rows: readonly CandleRow[]): Candles {

@@ -30,7 +30,7 @@ function loadKiteMaster() {
 }
 
 async function listInstruments() {
-  const { rows } = await server.callAs('asha', listInstrumentsCall, {});
+  const { rows } = await server.callAs(await server.createTrialUser(), listInstrumentsCall, {});
   return rows.map(parseInstrumentRow);
 }
 
