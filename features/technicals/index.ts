@@ -1,1 +1,1 @@
-export { TechnicalsScreen } from './screens/TechnicalsScreen';
+export { InstrumentScreen, TechnicalsScreen } from './screens/TechnicalsScreen';

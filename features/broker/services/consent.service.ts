@@ -26,7 +26,7 @@ export async function requestConsent(
   functions: Functions,
   broker: BrokerId,
 ): Promise<ConsentReply | null> {
-  const returnUrl = createURL('broker-callback');
+  const returnUrl = createURL('broker-callback', { scheme: 'candlewright' });
   const { consentUrl } = await callFunction(functions, startBrokerLinkCall, { broker, returnUrl });
   const result = await openAuthSessionAsync(consentUrl, returnUrl).catch(() => {
     throw new CallError('unavailable', i18n.t('broker:link.browserFailed'));

@@ -19,7 +19,7 @@ import { useWatchlist } from '../hooks/useWatchlist';
 
 const TIMEFRAME_CHOICES = TIMEFRAMES.map((value) => ({ value, label: value }));
 
-export function TechnicalsScreen(): ReactNode {
+function TechnicalsView({ headerKind }: { headerKind: 'tab' | 'stack' }): ReactNode {
   const { t } = useTranslation(['technicals', 'common']);
   const isOnline = useIsOnline();
   const { instrumentId, timeframe, isHydrated, selectInstrument, selectTimeframe } = useSelection();
@@ -65,7 +65,7 @@ export function TechnicalsScreen(): ReactNode {
   return (
     <ScreenFrame
       title={t('common:tabs.technicals')}
-      headerKind="tab"
+      headerKind={headerKind}
       headerActions={
         <IconAction
           icon={isStarred ? 'star' : 'star-outline'}
@@ -88,4 +88,13 @@ export function TechnicalsScreen(): ReactNode {
       <RemoteView source={instrumentSource}>{renderInstrument}</RemoteView>
     </ScreenFrame>
   );
+}
+
+export function TechnicalsScreen(): ReactNode {
+  return <TechnicalsView headerKind="tab" />;
+}
+
+/** The same view with a Back button, for pushing over another screen. */
+export function InstrumentScreen(): ReactNode {
+  return <TechnicalsView headerKind="stack" />;
 }
