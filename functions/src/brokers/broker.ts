@@ -19,8 +19,15 @@ import type {
 /** `order` is a request that places, modifies or cancels. */
 export type RequestClass = 'history' | 'quote' | 'order' | 'other';
 
-/** Awaited before every HTTP request, retries included. A rejection reaches the caller as it is. */
-export type AcquirePermit = (requestClass: RequestClass) => Promise<void>;
+/**
+ * Awaited before every HTTP request, retries included. A rejection reaches the caller as it is.
+ * `completion` resolves once the request has been answered or has failed. Without it, the request
+ * is assumed to reach the broker promptly.
+ */
+export type AcquirePermit = (
+  requestClass: RequestClass,
+  completion?: Promise<void>,
+) => Promise<void>;
 
 export interface RateLimit {
   /** Whether the broker counts all of the app's requests together, or each user's separately. */

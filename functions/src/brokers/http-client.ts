@@ -1,5 +1,5 @@
 import { BROKER_NAMES, type BrokerId } from '@candlewright/core/market';
-import { attempt } from 'es-toolkit';
+import { attempt, noop } from 'es-toolkit';
 import pRetry, { AbortError } from 'p-retry';
 import type { z } from 'zod';
 
@@ -62,21 +62,31 @@ interface HttpClientOptions {
 export function createHttpClient(options: HttpClientOptions): HttpClient {
   return {
     sendRequest: (request) =>
-      pRetry(
-        async () => {
-          await options.acquirePermit(request.requestClass).catch((error: Error) => {
-            throw new AbortError(error);
-          });
-          return sendOnce(options, request);
-        },
-        {
-          ...READ_RETRY_OPTIONS,
-          shouldRetry: ({ error }) =>
-            (request.method ?? 'GET') === 'GET' &&
-            (isBrokerError(error, 'unavailable') || isBrokerError(error, 'rateLimited')),
-        },
-      ),
+      pRetry(() => sendWithPermit(options, request), {
+        ...READ_RETRY_OPTIONS,
+        shouldRetry: ({ error }) =>
+          (request.method ?? 'GET') === 'GET' &&
+          (isBrokerError(error, 'unavailable') || isBrokerError(error, 'rateLimited')),
+      }),
   };
+}
+
+async function sendWithPermit<Reply>(
+  options: HttpClientOptions,
+  request: HttpRequest<Reply>,
+): Promise<Reply> {
+  let resolveCompletion = noop;
+  const completion = new Promise<void>((resolve) => {
+    resolveCompletion = resolve;
+  });
+  try {
+    await options.acquirePermit(request.requestClass, completion).catch((error: Error) => {
+      throw new AbortError(error);
+    });
+    return await sendOnce(options, request);
+  } finally {
+    resolveCompletion();
+  }
 }
 
 async function sendOnce<Reply>(

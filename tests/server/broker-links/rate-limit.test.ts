@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import { deleteApp, getApps } from 'firebase-admin/app';
 
 import {
@@ -22,21 +22,32 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 /** Kite allows one quote request a second. */
-function acquireQuotePermit(options: BrokerRequestOptions = {}) {
+function acquireQuotePermit(options: BrokerRequestOptions = {}, completion?: Promise<void>) {
   const broker = getBroker(server.settings, 'kite');
-  return createAcquirePermit(server.db, broker, { accountId: 'asha' }, options)('quote');
+  return createAcquirePermit(
+    server.db,
+    broker,
+    { accountId: 'owner' },
+    options,
+  )('quote', completion);
 }
 
 describe("a broker's rate limit", () => {
   test('holds across instances and users', async () => {
     const otherInstance = connectAdmin(getApps()[0].options.projectId, 'other-instance');
-    await Promise.all([linkBroker(server, 'asha', 'kite'), linkBroker(server, 'ravi', 'kite')]);
+    await Promise.all([
+      linkBroker(server, 'owner', 'kite'),
+      linkBroker(server, 'stranger', 'kite'),
+    ]);
     const sendRequests = (db: TestServer['db'], userId: string) =>
       runWithUserSession({ ...server.context, db }, userId, ({ broker, access }) =>
         Promise.all(range(10).map(() => broker.fetchFunds(access))),
       );
 
-    await Promise.all([sendRequests(server.db, 'asha'), sendRequests(otherInstance.db, 'ravi')]);
+    await Promise.all([
+      sendRequests(server.db, 'owner'),
+      sendRequests(otherInstance.db, 'stranger'),
+    ]);
     await otherInstance.db.terminate();
     await deleteApp(otherInstance.app);
 
@@ -64,6 +75,14 @@ describe("a broker's rate limit", () => {
   test('refuses a request that would wait longer than maxWaitMs', async () => {
     const permits = Promise.all([acquireQuotePermit(), acquireQuotePermit({ maxWaitMs: 100 })]);
     await expect(permits).rejects.toMatchObject({ kind: 'rateLimited' });
+  });
+
+  test('grants no permit while an unanswered request may still fill the window', async () => {
+    const pendingCompletion = new Promise<void>(noop);
+    await acquireQuotePermit({}, pendingCompletion);
+    await expect(acquireQuotePermit({ maxWaitMs: 1500 })).rejects.toMatchObject({
+      kind: 'rateLimited',
+    });
   });
 
   test('rejects an aborted request and still serves the next', async () => {

@@ -68,12 +68,15 @@ export function createAcquirePermit(
   account: RateLimitAccount,
   { priority = 'interactive', maxWaitMs, signal }: BrokerRequestOptions = {},
 ): AcquirePermit {
-  return (requestClass) =>
-    getLimiter(db, broker, account, requestClass).acquirePermit({
-      priority,
-      maxWaitMs: maxWaitMs ?? getDefaultMaxWaitMs(requestClass, priority),
-      signal,
-    });
+  return (requestClass, completion) =>
+    getLimiter(db, broker, account, requestClass).acquirePermit(
+      {
+        priority,
+        maxWaitMs: maxWaitMs ?? getDefaultMaxWaitMs(requestClass, priority),
+        signal,
+      },
+      completion,
+    );
 }
 
 export function getFeedCapacity(broker: Broker, account: RateLimitAccount): FeedCapacity {

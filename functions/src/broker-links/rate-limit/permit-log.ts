@@ -13,7 +13,7 @@ export type PermitLog = Readonly<Record<RequestPriority, readonly number[]>>;
 type RateWindows = RateLimit['windows'];
 
 /** Added to each window, because a request reaches the broker a varying time after its permit. */
-const JITTER_MARGIN_MS = 100;
+export const JITTER_MARGIN_MS = 100;
 
 /** A higher priority reserves further ahead, so it takes a free permit before a lower one can. */
 const RESERVATION_HORIZON_MS: Readonly<Record<RequestPriority, number>> = {
@@ -34,6 +34,8 @@ export interface PermitRequest {
   priority: RequestPriority;
   permitCount: number;
   now: number;
+  /** When the caller can first send, if that is later than `now`. */
+  earliestSendTime?: number;
 }
 
 export interface Reservation {
@@ -46,11 +48,7 @@ export interface Reservation {
 }
 
 /** Returns the earliest time from `now` at which one more request fits every window. */
-export function findPermitTime(
-  sortedTimes: readonly number[],
-  windows: RateWindows,
-  now: number,
-): number {
+function findPermitTime(sortedTimes: readonly number[], windows: RateWindows, now: number): number {
   const releaseTimes = windows.map(
     ({ maxRequests, durationMs }) =>
       (sortedTimes.at(-maxRequests) ?? -Infinity) + durationMs + JITTER_MARGIN_MS,
@@ -70,7 +68,7 @@ export function reservePermits(
   log: PermitLog,
   request: PermitRequest,
 ): { log: PermitLog; reservation: Reservation } {
-  const { windows, priority, permitCount, now } = request;
+  const { windows, priority, permitCount, now, earliestSendTime = now } = request;
   // Recurring priorities share one budget, because an instrument moves between them as it trades.
   const protectedPriorities = RECURRING_PRIORITIES.includes(priority) ? [] : RECURRING_PRIORITIES;
   const budgetedPriorities = REQUEST_PRIORITIES.slice(protectedPriorities.length);
@@ -78,7 +76,11 @@ export function reservePermits(
   const allTimes = mergeTimes(log, REQUEST_PRIORITIES);
   const budgetedTimes = mergeTimes(log, budgetedPriorities);
   const findNextPermitTime = (): number =>
-    Math.max(findPermitTime(allTimes, windows, now), findPermitTime(budgetedTimes, budgets, now));
+    Math.max(
+      earliestSendTime,
+      findPermitTime(allTimes, windows, now),
+      findPermitTime(budgetedTimes, budgets, now),
+    );
 
   const horizonMs = RESERVATION_HORIZON_MS[priority];
   const permitTimes: number[] = [];

@@ -1,15 +1,16 @@
+import { setImmediate } from 'node:timers/promises';
+
 import { delay, remove } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { BrokerError, type RateLimit } from '../../brokers';
 
-import { findPermitTime, type RequestPriority } from './permit-log';
+import { JITTER_MARGIN_MS, type RequestPriority } from './permit-log';
 import { reserveSharedPermits } from './permit-store';
+import { RequestLog } from './request-log';
 
 /** Bounds how long a new waiter's deadline goes unchecked. */
 const MAX_POLL_INTERVAL_MS = 1000;
-/** A burst queues up at the broker, which then counts its last requests in the next window. */
-const MIN_SEND_INTERVAL_MS = 16;
 
 export interface PermitOptions {
   priority: RequestPriority;
@@ -24,39 +25,68 @@ interface Waiter {
   reject: (error: unknown) => void;
 }
 
+function createBusyError(): BrokerError {
+  return new BrokerError('rateLimited', 'The broker is busy. Try again in a moment.');
+}
+
 function rejectOverdueWaiters(queue: Waiter[], permitTime: number): void {
   for (const waiter of remove(queue, ({ deadline }) => deadline < permitTime)) {
-    waiter.reject(new BrokerError('rateLimited', 'The broker is busy. Try again in a moment.'));
+    waiter.reject(createBusyError());
   }
 }
 
 /** This process's client of one shared rate limit. Concurrent requests share one Firestore write. */
 export class RateLimiter {
   private readonly queues = new Map<RequestPriority, Waiter[]>();
-  private recentSendTimes: number[] = [];
+  private readonly requestLog: RequestLog;
 
   constructor(
     private readonly reference: DocumentReference,
     private readonly windows: RateLimit['windows'],
     private readonly userId?: string,
-  ) {}
-
-  /** Resolves at the moment when the caller may send one request. */
-  async acquirePermit(options: PermitOptions): Promise<void> {
-    options.signal?.throwIfAborted();
-    const permitTime = await this.enqueueWaiter(options);
-    await this.waitForSendTime(permitTime);
-    options.signal?.throwIfAborted();
+  ) {
+    this.requestLog = new RequestLog(windows);
   }
 
-  private enqueueWaiter({ priority, maxWaitMs, signal }: PermitOptions): Promise<number> {
+  /** Resolves at the moment when the caller may send one request. See `AcquirePermit`. */
+  async acquirePermit(
+    { priority, maxWaitMs, signal }: PermitOptions,
+    completion?: Promise<void>,
+  ): Promise<void> {
+    signal?.throwIfAborted();
+    const deadline = Date.now() + maxWaitMs;
+    const permitTime = await this.enqueueWaiter(priority, deadline, signal);
+
+    // The shared log holds planned times, and earlier requests can have reached the broker later.
+    let sendTime = this.findSendTime(permitTime);
+    while (sendTime > Date.now()) {
+      if (sendTime > deadline) throw createBusyError();
+      await delay(Math.min(sendTime - Date.now(), MAX_POLL_INTERVAL_MS));
+      signal?.throwIfAborted();
+      sendTime = this.findSendTime(permitTime);
+    }
+    this.requestLog.recordSend();
+    void (completion ?? delay(JITTER_MARGIN_MS)).then(() =>
+      this.requestLog.recordReply(Date.now()),
+    );
+  }
+
+  private findSendTime(permitTime: number): number {
+    return Math.max(permitTime, this.requestLog.findSendTime(Date.now()));
+  }
+
+  private enqueueWaiter(
+    priority: RequestPriority,
+    deadline: number,
+    signal?: AbortSignal,
+  ): Promise<number> {
     const isDraining = this.queues.has(priority);
     const queue = this.queues.get(priority) ?? [];
     this.queues.set(priority, queue);
 
     const listenerController = new AbortController();
     const permitTime = new Promise<number>((resolve, reject) => {
-      const waiter = { deadline: Date.now() + maxWaitMs, resolve, reject };
+      const waiter = { deadline, resolve, reject };
       queue.push(waiter);
       const cancelWaiter = (): void => {
         remove(queue, (other) => other === waiter);
@@ -69,6 +99,8 @@ export class RateLimiter {
   }
 
   private async drainQueue(priority: RequestPriority, queue: Waiter[]): Promise<void> {
+    // Lets requests that start together join the first reservation.
+    await setImmediate();
     try {
       while (queue.length > 0) await this.serveWaiters(priority, queue);
     } catch (error) {
@@ -81,7 +113,12 @@ export class RateLimiter {
     const { permitTimes, nextPermitTime, retryTime } = await reserveSharedPermits(
       this.reference,
       this.userId,
-      { windows: this.windows, priority, permitCount: queue.length },
+      {
+        windows: this.windows,
+        priority,
+        permitCount: queue.length,
+        earliestSendTime: this.requestLog.findSendTime(Date.now()),
+      },
     );
     for (const permitTime of permitTimes) {
       rejectOverdueWaiters(queue, permitTime);
@@ -90,20 +127,5 @@ export class RateLimiter {
     rejectOverdueWaiters(queue, nextPermitTime);
     const waitMs = Math.min(retryTime - Date.now(), MAX_POLL_INTERVAL_MS);
     if (queue.length > 0 && waitMs > 0) await delay(waitMs);
-  }
-
-  /**
-   * A slow write or a busy event loop can make requests leave later than their permits say. The
-   * next ones then wait for the shortest window to pass from the real send times.
-   */
-  private async waitForSendTime(permitTime: number): Promise<void> {
-    const [shortestWindow] = this.windows;
-    const getWaitMs = (): number => {
-      const pacedTime = (this.recentSendTimes.at(-1) ?? 0) + MIN_SEND_INTERVAL_MS;
-      const earliestTime = Math.max(permitTime, pacedTime);
-      return findPermitTime(this.recentSendTimes, [shortestWindow], earliestTime) - Date.now();
-    };
-    for (let waitMs = getWaitMs(); waitMs > 0; waitMs = getWaitMs()) await delay(waitMs);
-    this.recentSendTimes = [...this.recentSendTimes, Date.now()].slice(-shortestWindow.maxRequests);
   }
 }

@@ -58,7 +58,10 @@ describe('a read', () => {
     const acquirePermit = jest.fn(ACCESS.acquirePermit);
     server.setReplies(BOOK_ROUTE, { status: 429, body: '' }, createSuccess([]));
     await expect(fetchOrders({ ...ACCESS, acquirePermit })).resolves.toEqual([]);
-    expect(acquirePermit.mock.calls).toEqual([['other'], ['other']]);
+    expect(acquirePermit.mock.calls.map(([requestClass]) => requestClass)).toEqual([
+      'other',
+      'other',
+    ]);
   });
 
   it('is unavailable after three failed attempts', async () => {
