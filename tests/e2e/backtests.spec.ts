@@ -94,6 +94,17 @@ test("a result leads down to one trade, its chart and its entry's values", async
   await expect(getVisibleText(page, /^Trade 2 of \d+$/)).toBeVisible();
 });
 
+test('a run that could afford no trade offers a capital that can', async ({ page, user }) => {
+  const strategy = await storeRsiStrategy(user.userId);
+  const backtest = await runStackBacktest(user, strategy.id, { capital: 100 });
+  await signIn(page, user, `/backtests/${backtest.id}`);
+  await expect(getVisibleText(page, 'not enough capital')).toBeVisible();
+
+  await getButton(page, 'Run with ₹1,00,000').click();
+
+  await expect(getButton(page, 'See all trades')).toBeVisible();
+});
+
 test('the exported CSV has a line for every trade', async ({ page, user }) => {
   const strategy = await storeRsiStrategy(user.userId);
   const backtest = await runStackBacktest(user, strategy.id);

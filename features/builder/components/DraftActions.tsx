@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton, BottomSheet, ConfirmSheet, IconAction, ListRow } from '@/shared/components';
+import { ActionButton, BottomSheet, DiscardDraftAction, ListRow } from '@/shared/components';
 
 import { useDraftsStore } from '../services/drafts.store';
 
@@ -17,8 +17,8 @@ export function DraftActions({ draftId, onDiscard }: DraftActionsProps): ReactNo
   const { t } = useTranslation('builder');
   const router = useRouter();
   const draftsById = useDraftsStore((state) => state.draftsById);
-  const [openSheet, setOpenSheet] = useState<'list' | 'discard'>();
-  const closeSheet = (): void => setOpenSheet(undefined);
+  const [isListOpen, setIsListOpen] = useState(false);
+  const closeSheet = (): void => setIsListOpen(false);
   const otherDrafts = Object.entries(draftsById).flatMap(([id, draft]) =>
     draft && id !== draftId ? [{ id, ...draft }] : [],
   );
@@ -30,17 +30,11 @@ export function DraftActions({ draftId, onDiscard }: DraftActionsProps): ReactNo
           isCompact
           variant="text"
           label={t('draft.others', { count: otherDrafts.length })}
-          onPress={() => setOpenSheet('list')}
+          onPress={() => setIsListOpen(true)}
         />
       )}
-      {draftsById[draftId] && (
-        <IconAction
-          icon="trash-can-outline"
-          label={t('draft.discard')}
-          onPress={() => setOpenSheet('discard')}
-        />
-      )}
-      <BottomSheet isOpen={openSheet === 'list'} title={t('draft.listTitle')} onClose={closeSheet}>
+      {draftsById[draftId] && <DiscardDraftAction onDiscard={onDiscard} />}
+      <BottomSheet isOpen={isListOpen} title={t('draft.listTitle')} onClose={closeSheet}>
         <View>
           {otherDrafts.map(({ id, values, target }) => (
             <ListRow
@@ -55,16 +49,6 @@ export function DraftActions({ draftId, onDiscard }: DraftActionsProps): ReactNo
           ))}
         </View>
       </BottomSheet>
-      <ConfirmSheet
-        isOpen={openSheet === 'discard'}
-        isDestructive
-        title={t('draft.discardTitle')}
-        message={t('draft.discardMessage')}
-        confirmLabel={t('draft.confirmDiscard')}
-        cancelLabel={t('draft.keep')}
-        onConfirm={onDiscard}
-        onClose={closeSheet}
-      />
     </View>
   );
 }

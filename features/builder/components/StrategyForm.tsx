@@ -27,7 +27,7 @@ export function StrategyForm({
   session: FormSession;
   onDiscard: () => void;
 }): ReactNode {
-  const { t } = useTranslation('builder');
+  const { t } = useTranslation(['builder', 'common']);
   const { draftId, target } = session;
   const form = useStrategyForm(session);
   const { mutation, save } = useSaveStrategy(draftId);
@@ -44,7 +44,7 @@ export function StrategyForm({
     <FormProvider {...form}>
       <ScreenFrame
         title={t(target.baseRevision > 0 ? 'title.edit' : 'title.new')}
-        subtitle={hasDraft ? t('draft.kept') : undefined}
+        subtitle={hasDraft ? t('common:draft.kept') : undefined}
         headerActions={<DraftActions draftId={draftId} onDiscard={onDiscard} />}
         scrollRef={scrollRef}
         footer={

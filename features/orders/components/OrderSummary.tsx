@@ -30,7 +30,7 @@ export function OrderSummary({ order }: { order: Order }): ReactNode {
         <AppText variant="heading" className="grow">
           {order.symbol}
         </AppText>
-        {order.paper && <StatusPill label={t('paper')} />}
+        {order.paper && <StatusPill label={t('paper')} tone="note" />}
         <OrderStatePill order={order} />
       </View>
       <AppText isNumeric>{describeTerms(order, tickSize)}</AppText>

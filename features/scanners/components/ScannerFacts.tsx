@@ -17,7 +17,7 @@ interface ScannerFactsProps {
 export function ScannerFacts({ rules, baskets, liveScan }: ScannerFactsProps): ReactNode {
   const { t } = useTranslation('scanners');
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       <StatusPill label={describeUniverse(t, rules.universe, baskets)} />
       <StatusPill label={rules.timeframe} />
       {liveScan?.state === 'live' && (

@@ -1,14 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText, Panel } from '@/shared/components';
+import { AppText, HeadlineFigure, Panel } from '@/shared/components';
 import type { FinishedBacktest } from '@candlewright/core/backtests';
 import { BROKER_NAMES } from '@candlewright/core/market';
 
 import { createReturnFigure } from '../../services/result-figures';
 import { formatDateRange, formatWholePnl, formatWholeRupees } from '../../services/result-format';
 import { FigureGrid } from '../FigureGrid';
-import { HeadlineFigure } from '../HeadlineFigure';
 
 export function HeadlinePanel({ backtest }: { backtest: FinishedBacktest }): ReactNode {
   const { t } = useTranslation('backtests');

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Expander, getSignTone, MessageView, Panel } from '@/shared/components';
+import { Expander, getSignTone, MessageView, HeadlineFigure, Panel } from '@/shared/components';
 import type { FinishedBacktest, InstrumentResult } from '@candlewright/core/backtests';
 
 import { listGrossFigures } from '../../services/result-figures';
@@ -9,7 +9,6 @@ import { formatWholePnl } from '../../services/result-format';
 import { listInstrumentNotes } from '../../services/result-notes';
 import { EquityPanel } from '../EquityPanel';
 import { FigureGrid } from '../FigureGrid';
-import { HeadlineFigure } from '../HeadlineFigure';
 import { NotesPanel } from '../NotesPanel';
 
 interface InstrumentSummaryProps {

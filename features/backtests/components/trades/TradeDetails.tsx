@@ -2,14 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ConditionValues } from '@/features/conditions';
-import { AppText, getSignTone, Notice, Panel } from '@/shared/components';
+import { AppText, getSignTone, Notice, HeadlineFigure, Panel } from '@/shared/components';
 import type { FinishedBacktest } from '@candlewright/core/backtests';
 import { formatRupees } from '@candlewright/core/format';
 
 import { formatReturn, formatTradeTime } from '../../services/result-format';
 import type { TradeDetail } from '../../services/results.service';
 import { getTradedInstrument } from '../../services/traded-instrument';
-import { HeadlineFigure } from '../HeadlineFigure';
 
 import { TradeChartPanel } from './TradeChartPanel';
 import { TradeFactsPanel } from './TradeFactsPanel';

@@ -9,6 +9,7 @@ import { ConditionGroupEditor } from '@/features/conditions';
 import {
   ActionButton,
   ChoiceBar,
+  DiscardDraftAction,
   ErrorNotice,
   FieldFrame,
   FormTextField,
@@ -16,22 +17,23 @@ import {
   Panel,
   ScreenFrame,
 } from '@/shared/components';
+import { useGoBack } from '@/shared/hooks/useGoBack';
 import { isIntraday, TIMEFRAMES } from '@candlewright/core/market';
 import { getScannerPath } from '@candlewright/core/scanners';
 
 import { useLiveScans } from '../../hooks/useLiveScans';
 import { useSaveScanner } from '../../hooks/useSaveScanner';
 import { type EditorTarget, useScannerForm } from '../../hooks/useScannerForm';
-import { useDraftsStore } from '../../stores/drafts.store';
+import { removeDraft, useDraftsStore } from '../../stores/drafts.store';
 
-import { DiscardDraftAction } from './DiscardDraftAction';
 import { UniversePanel } from './UniversePanel';
 
 const TIMEFRAME_CHOICES = TIMEFRAMES.map((value) => ({ value, label: value }));
 
 export function ScannerForm({ target }: { target: EditorTarget }): ReactNode {
-  const { t } = useTranslation('scanners');
+  const { t } = useTranslation(['scanners', 'common']);
   const router = useRouter();
+  const goBack = useGoBack();
   const scrollRef = useAnimatedRef<ScrollView>();
   const { draftKey, existingScannerId } = target;
   const { form, scannerId } = useScannerForm(target);
@@ -45,6 +47,11 @@ export function ScannerForm({ target }: { target: EditorTarget }): ReactNode {
     // An edit starts from the scanner's screen, which must not be in the stack twice.
     if (existingScannerId) router.dismissTo(getScannerPath(scannerId));
     else router.replace(getScannerPath(scannerId));
+  }
+
+  function discardDraft(): void {
+    removeDraft(draftKey);
+    goBack();
   }
 
   function submitForm(): void {
@@ -69,8 +76,8 @@ export function ScannerForm({ target }: { target: EditorTarget }): ReactNode {
   return (
     <ScreenFrame
       title={t(existingScannerId ? 'editor.editTitle' : 'editor.newTitle')}
-      subtitle={hasDraft ? t('draft.kept') : undefined}
-      headerActions={hasDraft && <DiscardDraftAction draftKey={draftKey} />}
+      subtitle={hasDraft ? t('common:draft.kept') : undefined}
+      headerActions={hasDraft && <DiscardDraftAction onDiscard={discardDraft} />}
       scrollRef={scrollRef}
       footer={footer}
     >

@@ -2,14 +2,13 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ConfirmSheet, IconAction } from '@/shared/components';
-import { useGoBack } from '@/shared/hooks/useGoBack';
+import { IconAction } from '../controls/IconAction';
 
-import { removeDraft } from '../../stores/drafts.store';
+import { ConfirmSheet } from './ConfirmSheet';
 
-export function DiscardDraftAction({ draftKey }: { draftKey: string }): ReactNode {
-  const { t } = useTranslation('scanners');
-  const goBack = useGoBack();
+/** A header action for an editor that keeps a draft. It asks before calling `onDiscard`. */
+export function DiscardDraftAction({ onDiscard }: { onDiscard: () => void }): ReactNode {
+  const { t } = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <View>
@@ -25,10 +24,7 @@ export function DiscardDraftAction({ draftKey }: { draftKey: string }): ReactNod
         message={t('draft.discardMessage')}
         confirmLabel={t('draft.confirmDiscard')}
         cancelLabel={t('draft.keep')}
-        onConfirm={() => {
-          removeDraft(draftKey);
-          goBack();
-        }}
+        onConfirm={onDiscard}
         onClose={() => setIsSheetOpen(false)}
       />
     </View>
