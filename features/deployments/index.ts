@@ -1,3 +1,4 @@
+export { DeploymentStatePill } from './components/DeploymentPills';
 export { SignalListener } from './components/SignalListener';
 export { useStrategyDeployments } from './hooks/useDeployments';
 export { DeploymentScreen } from './screens/DeploymentScreen';

@@ -18,6 +18,11 @@ export function ModePill({ mode }: { mode: DeploymentMode }): ReactNode {
   return <StatusPill label={t(`modes.${mode}`)} tone={mode === 'live' ? 'brand' : 'note'} />;
 }
 
+export function DeploymentStatePill({ state }: { state: DeploymentState }): ReactNode {
+  const { t } = useTranslation('deployments');
+  return <StatusPill label={t(`states.${state}`)} tone={TONE_BY_STATE[state]} />;
+}
+
 export function DeploymentPills({
   deployment: { mode, state, rules },
 }: {
@@ -27,7 +32,7 @@ export function DeploymentPills({
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <ModePill mode={mode} />
-      <StatusPill label={t(`states.${state}`)} tone={TONE_BY_STATE[state]} />
+      <DeploymentStatePill state={state} />
       <AppText variant="caption" tone="muted">
         {t('scope', { timeframe: rules.timeframe, count: rules.instruments.length })}
       </AppText>

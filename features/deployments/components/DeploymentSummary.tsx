@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useUser } from '@/features/auth';
-import { AppText, getSignTone, Panel, ValueRow } from '@/shared/components';
+import { getSignTone, HeadlineFigure, Panel, ValueRow } from '@/shared/components';
 import { type Deployment, hasEnded } from '@candlewright/core/deployments';
 import { formatDate, formatDateTime, formatRupees } from '@candlewright/core/format';
 
@@ -30,17 +29,12 @@ export function DeploymentSummary({
       <UnexitedHoldings deploymentId={deployment.id} holdings={holdings} />
       <Panel>
         <DeploymentPills deployment={deployment} />
-        <View>
-          <AppText variant="label" tone="muted">
-            {t('detail.netPnl', { count: closedTradeCount })}
-          </AppText>
-          <AppText variant="display" tone={getSignTone(netPnl)} isNumeric>
-            {formatRupees(netPnl, { signed: true })}
-          </AppText>
-          <AppText variant="caption" tone="muted">
-            {t('detail.netPnlNote')}
-          </AppText>
-        </View>
+        <HeadlineFigure
+          label={t('detail.netPnl', { count: closedTradeCount })}
+          value={formatRupees(netPnl, { signed: true })}
+          tone={getSignTone(netPnl)}
+          explanation={t('detail.netPnlNote')}
+        />
         <ValueRow
           label={t('detail.capital')}
           value={formatRupees(deployment.capital, { decimals: 0 })}

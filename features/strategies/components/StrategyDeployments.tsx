@@ -2,8 +2,8 @@ import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStrategyDeployments } from '@/features/deployments';
-import { ListRow, Panel, StatusPill } from '@/shared/components';
+import { DeploymentStatePill, useStrategyDeployments } from '@/features/deployments';
+import { ListRow, Panel } from '@/shared/components';
 import { formatDate } from '@candlewright/core/format';
 import type { Strategy } from '@candlewright/core/strategies';
 
@@ -11,7 +11,7 @@ import { haveSameRules } from '../services/have-same-rules';
 
 /** Links to the strategy's deployments that have not ended. Renders nothing if there are none. */
 export function StrategyDeployments({ strategy }: { strategy: Strategy }): ReactNode {
-  const { t } = useTranslation(['strategies', 'deployments']);
+  const { t } = useTranslation('strategies');
   const router = useRouter();
   const deployments = useStrategyDeployments(strategy.id).data ?? [];
   if (deployments.length === 0) return null;
@@ -26,12 +26,7 @@ export function StrategyDeployments({ strategy }: { strategy: Strategy }): React
               ? t('deployments.since', { date: formatDate(startedAt) })
               : t('deployments.earlierRules')
           }
-          trailing={
-            <StatusPill
-              label={t(`deployments:states.${state}`)}
-              tone={state === 'active' ? 'gain' : 'muted'}
-            />
-          }
+          trailing={<DeploymentStatePill state={state} />}
           onPress={() => router.push(`/deployments/${id}`)}
         />
       ))}
