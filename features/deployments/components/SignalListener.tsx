@@ -52,7 +52,11 @@ export function SignalListener(): null {
       showToast(message, { label, onPress: () => router.push(getAlertPath(signal.id)) });
     }
     if (signals.length > MAX_SIGNAL_TOASTS) {
-      showToast(t('signal.moreToast'), { label, onPress: () => router.navigate('/deployments') });
+      showToast(t('signal.moreToast'), {
+        label,
+        onPress: () =>
+          router.canDismiss() ? router.dismissTo('/deployments') : router.navigate('/deployments'),
+      });
     }
   });
 
