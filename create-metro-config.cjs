@@ -16,6 +16,10 @@ module.exports = function createMetroConfig(projectRoot) {
       (name) => new RegExp(`^${escapeRegExp(path.join(__dirname, name, '/'))}`),
     ),
   ].flat();
+  // Without inline requires, every feature, the parser and the charts load before the first frame.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return withNativeWind(config, {
     input: path.join(__dirname, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.cjs'),

@@ -16,6 +16,8 @@ let server: TestServer;
 
 beforeEach(async () => {
   server = await startTestServer({ brokerOptions: { functionsUrl: getFunctionsUrl() } });
+  await server.createTrialUser('owner');
+  await server.createTrialUser('stranger');
 });
 afterEach(() => server.close());
 
@@ -55,7 +57,7 @@ async function readStatus(userId: string) {
 
 describe('linking a broker', () => {
   test('lists the configured brokers and the operator feed', async () => {
-    expect(await server.callAs('asha', listBrokersCall, {})).toEqual({
+    expect(await server.callAs('owner', listBrokersCall, {})).toEqual({
       brokers: ['kite', 'upstox'],
       hasOperatorFeed: true,
     });
@@ -65,10 +67,10 @@ describe('linking a broker', () => {
     ['kite', '2026-12-10T06:00:00+05:30'],
     ['upstox', '2026-12-10T03:30:00+05:30'],
   ] as const)('consent at %s gives a session until %s', async (broker, expiryTime) => {
-    await server.callAs('asha', brokerCallbackCall, await giveConsent('asha', broker));
+    await server.callAs('owner', brokerCallbackCall, await giveConsent('owner', broker));
 
-    expect(await readStatus('asha')).toMatchObject({
-      userId: 'asha',
+    expect(await readStatus('owner')).toMatchObject({
+      userId: 'owner',
       broker,
       status: 'linked',
       brokerUserId: 'AB1234',
@@ -77,32 +79,32 @@ describe('linking a broker', () => {
   });
 
   test("the redirect forwards the browser to the attempt's return address", async () => {
-    const { appUrl, state, code } = await giveConsent('asha');
+    const { appUrl, state, code } = await giveConsent('owner');
     expect(appUrl.href).toBe(`${RETURN_URL}?${new URLSearchParams({ state, code })}`);
   });
 
   test('no document holds the token in clear text', async () => {
-    await server.callAs('asha', brokerCallbackCall, await giveConsent('asha'));
+    await server.callAs('owner', brokerCallbackCall, await giveConsent('owner'));
     const token = await runWithUserSession(
       server.context,
-      'asha',
+      'owner',
       async ({ access }) => access.accessToken,
     );
 
-    const link = (await server.db.doc('brokerLinks/asha').get()).data();
-    expect(JSON.stringify([link, await readStatus('asha')])).not.toContain(token);
+    const link = (await server.db.doc('brokerLinks/owner').get()).data();
+    expect(JSON.stringify([link, await readStatus('owner')])).not.toContain(token);
   });
 
   test('a consent address passed to someone else links nothing', async () => {
-    const callback = server.callAs('ravi', brokerCallbackCall, await giveConsent('asha'));
+    const callback = server.callAs('stranger', brokerCallbackCall, await giveConsent('owner'));
 
     await expect(callback).rejects.toMatchObject({ details: { code: 'notFound' } });
     expect((await server.db.collection('brokerLinks').get()).size).toBe(0);
   });
 
   test('repeated callbacks all succeed and exchange the code once', async () => {
-    const consent = await giveConsent('asha');
-    const sendCallback = () => server.callAs('asha', brokerCallbackCall, consent);
+    const consent = await giveConsent('owner');
+    const sendCallback = () => server.callAs('owner', brokerCallbackCall, consent);
 
     const replies = [
       ...(await Promise.all([sendCallback(), sendCallback()])),
@@ -117,28 +119,28 @@ describe('linking a broker', () => {
   });
 
   test('a state expires after ten minutes', async () => {
-    const consent = await giveConsent('asha');
+    const consent = await giveConsent('owner');
     server.clock.advanceBy(10 * MINUTE_MS);
 
-    await expect(server.callAs('asha', brokerCallbackCall, consent)).rejects.toThrow(
+    await expect(server.callAs('owner', brokerCallbackCall, consent)).rejects.toThrow(
       'link has expired',
     );
   });
 
   test('a code that the broker refuses uses up the state', async () => {
-    const { state, code } = await giveConsent('asha');
+    const { state, code } = await giveConsent('owner');
 
     await expect(
-      server.callAs('asha', brokerCallbackCall, { state, code: 'wrong' }),
+      server.callAs('owner', brokerCallbackCall, { state, code: 'wrong' }),
     ).rejects.toHaveProperty('details.code');
-    await expect(server.callAs('asha', brokerCallbackCall, { state, code })).rejects.toThrow(
+    await expect(server.callAs('owner', brokerCallbackCall, { state, code })).rejects.toThrow(
       'link has expired',
     );
   });
 
   test('a return address outside the allowed prefixes is refused', async () => {
     const request = { broker: 'kite', returnUrl: 'https://other.test/' } as const;
-    await expect(server.callAs('asha', startBrokerLinkCall, request)).rejects.toMatchObject({
+    await expect(server.callAs('owner', startBrokerLinkCall, request)).rejects.toMatchObject({
       details: { code: 'invalid' },
     });
   });
@@ -151,4 +153,13 @@ describe('linking a broker', () => {
       expect(response.redirect).not.toHaveBeenCalled();
     },
   );
+});
+
+test('an account deleted during the exchange keeps no broker session', async () => {
+  const { state, code } = await giveConsent('owner');
+  await server.db.doc('users/owner').delete();
+
+  await server.callAs('owner', brokerCallbackCall, { state, code });
+
+  expect((await server.db.doc('brokerLinks/owner').get()).exists).toBe(false);
 });

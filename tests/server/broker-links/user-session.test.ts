@@ -6,15 +6,17 @@ import { startTestServer, type TestServer } from '../support/test-server';
 
 import { linkBroker } from './link-broker';
 
-const ACCOUNT = { broker: 'kite', clientId: 'asha' } as const;
+const ACCOUNT = { broker: 'kite', clientId: 'owner' } as const;
 
 let server: TestServer;
 let control: BrokerControl;
 
 beforeEach(async () => {
   server = await startTestServer();
+  await server.createTrialUser('owner');
+  await server.createTrialUser('stranger');
   control = createBrokerControl(server.broker.url);
-  await linkBroker(server, 'asha', 'kite');
+  await linkBroker(server, 'owner', 'kite');
 });
 afterEach(() => server.close());
 
@@ -25,18 +27,18 @@ function fetchFunds(userId: string) {
 }
 
 async function readStatus() {
-  return (await server.db.doc('brokerStatuses/asha').get()).get('status');
+  return (await server.db.doc('brokerStatuses/owner').get()).get('status');
 }
 
 describe("a user's session", () => {
   test("is never replaced by the operator's token", async () => {
-    await expect(fetchFunds('ravi')).rejects.toMatchObject({ code: 'linkBroker' });
+    await expect(fetchFunds('stranger')).rejects.toMatchObject({ code: 'linkBroker' });
   });
 
   test('expires by the clock without a request to the broker', async () => {
     server.clock.setTime('2026-12-10T06:00:00+05:30');
 
-    await expect(fetchFunds('asha')).rejects.toMatchObject({ code: 'linkBroker' });
+    await expect(fetchFunds('owner')).rejects.toMatchObject({ code: 'linkBroker' });
     expect(await readStatus()).toBe('expired');
     expect(await control.getRequestCounts({ operation: 'funds' })).toMatchObject({
       requestCount: 0,
@@ -46,14 +48,14 @@ describe("a user's session", () => {
   test('is marked expired when the broker rejects its token', async () => {
     await control.expireTokens(ACCOUNT);
 
-    await expect(fetchFunds('asha')).rejects.toMatchObject({ code: 'linkBroker' });
+    await expect(fetchFunds('owner')).rejects.toMatchObject({ code: 'linkBroker' });
     expect(await readStatus()).toBe('expired');
   });
 
   test('stays linked when a request with the previous token fails after relinking', async () => {
-    const lateRequest = runWithUserSession(server.context, 'asha', async ({ broker, access }) => {
+    const lateRequest = runWithUserSession(server.context, 'owner', async ({ broker, access }) => {
       await control.expireTokens(ACCOUNT);
-      await linkBroker(server, 'asha', 'kite');
+      await linkBroker(server, 'owner', 'kite');
       return broker.fetchFunds(access);
     });
 
@@ -64,23 +66,23 @@ describe("a user's session", () => {
 
 describe('unlinking', () => {
   test('ends the session at the broker and removes the link', async () => {
-    await server.callAs('asha', unlinkBrokerCall, {});
+    await server.callAs('owner', unlinkBrokerCall, {});
 
     expect(await control.readAccount(ACCOUNT)).toMatchObject({ activeSessionCount: 0 });
     expect(await readStatus()).toBeUndefined();
-    expect((await server.db.doc('brokerLinks/asha').get()).exists).toBe(false);
+    expect((await server.db.doc('brokerLinks/owner').get()).exists).toBe(false);
   });
 
   test('keeps the link for another attempt while the broker is down', async () => {
     await control.addFault({ kind: 'serverErrorBefore', operation: 'logout', probability: 1 });
 
-    await expect(server.callAs('asha', unlinkBrokerCall, {})).rejects.toMatchObject({
+    await expect(server.callAs('owner', unlinkBrokerCall, {})).rejects.toMatchObject({
       details: { code: 'unavailable' },
     });
     expect(await readStatus()).toBe('linked');
   });
 
   test('succeeds for a user without a link', async () => {
-    expect(await server.callAs('ravi', unlinkBrokerCall, {})).toEqual({});
+    expect(await server.callAs('stranger', unlinkBrokerCall, {})).toEqual({});
   });
 });

@@ -32,8 +32,8 @@ beforeEach(async () => {
 afterEach(() => server.close());
 
 async function openLinkedFeed(broker: BrokerId = 'kite') {
-  await linkBroker(server, 'asha', broker);
-  feed = await openFeed(server.context, 'asha');
+  await linkBroker(server, 'owner', broker);
+  feed = await openFeed(server.context, 'owner');
 }
 
 async function countHistoryRequests() {
@@ -41,7 +41,7 @@ async function countHistoryRequests() {
 }
 
 function fetchUncached({ instrumentId, ...request }: CandleRequest) {
-  return runWithUserSession(server.context, 'asha', async ({ broker, access }) => {
+  return runWithUserSession(server.context, 'owner', async ({ broker, access }) => {
     const master = await loadInstrumentMaster(server.context, broker.id);
     const instrument = master.getInstrument(instrumentId);
     return broker.fetchCandles(access, { ...request, instrument, now: server.clock.now() });
@@ -69,9 +69,9 @@ describe('the candle cache', () => {
 
   test("serves one user's fetch to another user of the same broker", async () => {
     await feed.loadCandles(MINUTES);
-    await linkBroker(server, 'ravi', 'kite');
+    await linkBroker(server, 'stranger', 'kite');
 
-    await (await openFeed(server.context, 'ravi')).loadCandles(MINUTES);
+    await (await openFeed(server.context, 'stranger')).loadCandles(MINUTES);
 
     expect(await countHistoryRequests()).toBe(1);
   });
@@ -159,6 +159,43 @@ describe('after a split', () => {
     expect((await feed.readSplits(['NSE:INFY'])).get('NSE:INFY')).toEqual([
       { priceRatio: expect.closeTo(0.5, 3), time: Date.parse('2026-12-10T09:00:00+05:30') },
     ]);
+  });
+});
+
+describe('quoted day candles', () => {
+  async function loadQuotedCandles(from: string) {
+    const {
+      results: [result],
+    } = await feed.loadQuotedDayCandles(['NSE:INFY'], from);
+    if (result.status === 'failed') throw result.error;
+    return result.candles;
+  }
+
+  test.each([
+    ['later', '2026-09-01'],
+    ['earlier', '2026-02-02'],
+  ])('start at a date %s than that of the previous load', async (_relation, from) => {
+    await loadQuotedCandles('2026-06-01');
+    expect((await loadQuotedCandles(from)).time[0]).toBe(Date.parse(`${from}T00:00:00+05:30`));
+  });
+
+  test('gain the day that has settled since the previous load', async () => {
+    await loadQuotedCandles(DAYS.from);
+    server.clock.setTime(NEXT_DAY);
+    await openLinkedFeed();
+
+    const expected = await fetchUncached({ ...DAYS, to: '2026-12-10' });
+    expect((await loadQuotedCandles(DAYS.from)).time).toEqual(expected.time);
+  });
+
+  test('are rescaled once another reader finds a split on the same day', async () => {
+    const {
+      close: [unsplitClose],
+    } = await loadQuotedCandles(DAYS.from);
+    await control.applySplit({ instrumentId: 'NSE:INFY', ratio: 2 });
+    await feed.loadCandles({ ...DAYS, from: '2025-01-01' });
+
+    expect((await loadQuotedCandles(DAYS.from)).close[0]).toBeCloseTo(unsplitClose / 2, 0);
   });
 });
 

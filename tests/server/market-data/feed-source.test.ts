@@ -18,17 +18,18 @@ let control: BrokerControl;
 
 beforeEach(async () => {
   server = await startTestServer();
+  await server.createTrialUser('owner');
   control = createBrokerControl(server.broker.url);
 });
 afterEach(() => server.close());
 
 function getChart() {
-  return server.callAs('asha', getCandlesCall, CHART_REQUEST);
+  return server.callAs('owner', getCandlesCall, CHART_REQUEST);
 }
 
 describe('the choice of feed', () => {
   test('a linked user reads with their own session', async () => {
-    await linkBroker(server, 'asha', 'kite');
+    await linkBroker(server, 'owner', 'kite');
     expect((await getChart()).source).toEqual({ broker: 'kite', owner: 'user' });
   });
 
@@ -37,13 +38,13 @@ describe('the choice of feed', () => {
   });
 
   test('a session that the broker rejects is marked expired, and the read fails over', async () => {
-    await control.expireTokens(await linkBroker(server, 'asha', 'kite'));
+    await control.expireTokens(await linkBroker(server, 'owner', 'kite'));
 
     const { source, rows } = await getChart();
 
     expect(source).toEqual(OPERATOR_SOURCE);
     expect(rows).toHaveLength(7);
-    expect((await server.db.doc('brokerStatuses/asha').get()).get('status')).toBe('expired');
+    expect((await server.db.doc('brokerStatuses/owner').get()).get('status')).toBe('expired');
   });
 
   test('without a session or an operator feed, the user is asked to link', async () => {
@@ -56,7 +57,7 @@ describe('the choice of feed', () => {
     ['upstox', false],
   ] as const)('two users of %s share one capacity: %s', async (broker, isShared) => {
     const [first, second] = await Promise.all(
-      ['asha', 'ravi'].map(async (userId) => {
+      ['owner', 'stranger'].map(async (userId) => {
         await linkBroker(server, userId, broker);
         return (await openFeed(server.context, userId)).capacity;
       }),
@@ -71,17 +72,17 @@ describe('getCandles', () => {
     ['ends before it starts', { from: '2026-12-10' }],
   ] as const)('refuses a range that %s', async (_name, overrides) => {
     await expect(
-      server.callAs('asha', getCandlesCall, { ...CHART_REQUEST, ...overrides }),
+      server.callAs('owner', getCandlesCall, { ...CHART_REQUEST, ...overrides }),
     ).rejects.toMatchObject({ details: { code: 'invalid' } });
   });
 });
 
 describe('quotes', () => {
   test('come in one request with their source and time, without unknown instruments', async () => {
-    await linkBroker(server, 'asha', 'kite');
+    await linkBroker(server, 'owner', 'kite');
     await control.setPrice({ instrumentId: 'NSE:INFY', price: 1500 });
 
-    const response = await server.callAs('asha', getQuotesCall, {
+    const response = await server.callAs('owner', getQuotesCall, {
       instrumentIds: ['NSE:INFY', 'NSE:NOSUCH', 'NSE:TCS'],
     });
 
@@ -101,8 +102,8 @@ describe('quotes', () => {
     ['on a Sunday', '2026-12-13T11:00:00+05:30'],
   ])('complete day bars just as history does %s', async (_name, time) => {
     server.clock.setTime(time);
-    await linkBroker(server, 'asha', 'kite');
-    const feed = await openFeed(server.context, 'asha');
+    await linkBroker(server, 'owner', 'kite');
+    const feed = await openFeed(server.context, 'owner');
 
     const { results } = await feed.loadQuotedDayCandles(['NSE:INFY'], CHART_REQUEST.from);
 

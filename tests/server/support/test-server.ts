@@ -84,8 +84,7 @@ export async function startTestServer({
     });
   }
 
-  async function createTrialUser() {
-    const userId = `user${randomBytes(10).toString('hex')}`;
+  async function createTrialUser(userId = `user${randomBytes(10).toString('hex')}`) {
     const email = `${userId}@example.com`;
     await auth.createUser({ uid: userId, email });
     await createAccount(context, { userId, email });

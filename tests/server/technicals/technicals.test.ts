@@ -8,11 +8,12 @@ let server: TestServer;
 
 beforeEach(async () => {
   server = await startTestServer({ startTime: '2026-12-09T11:00:30+05:30' });
+  await server.createTrialUser('owner');
 });
 afterEach(() => server.close());
 
 function getTechnicals(timeframe: Timeframe, instrumentId = 'NSE:INFY') {
-  return server.callAs('asha', getTechnicalsCall, { instrumentId, timeframe });
+  return server.callAs('owner', getTechnicalsCall, { instrumentId, timeframe });
 }
 
 test.each(TIMEFRAMES)('on %s, enough history is loaded for all 26 votes', async (timeframe) => {
