@@ -162,3 +162,35 @@ test('without a broker, a large order asks once more and then fills on paper', a
   await page.goto('/portfolio');
   await expect(getVisibleText(page, '1,00,000 shares · Intraday')).toBeVisible();
 });
+
+test('an exit ticket sends nothing once the position was closed elsewhere', async ({
+  page,
+  user,
+}) => {
+  const account = await linkSimulatedBroker(getStackContext(), user.userId, 'upstox');
+  const trade = { ...account, instrumentId: 'NSE:ITC', product: 'intraday', quantity: 10 } as const;
+  await control.placeExternalOrder({ ...trade, side: 'buy' });
+  await signIn(page, user, '/portfolio');
+  await getButton(page, 'Exit ITC').click();
+  await expect(getVisibleText(page, 'Sell · Intraday')).toBeVisible();
+  await control.placeExternalOrder({ ...trade, side: 'sell' });
+
+  await submitTicket(page);
+
+  await expect(getVisibleText(page, /nothing left to exit/)).toBeVisible();
+  expect((await control.readAccount(account)).orders).toHaveLength(2);
+});
+
+test('an open order says that it no longer updates after another account is linked', async ({
+  page,
+  user,
+}) => {
+  const account = await openLinkedTicket(page, user, 'upstox');
+  await control.queueOrderOutcomes({ ...account, outcomes: [{ kind: 'holdOpen' }] });
+  await submitTicket(page);
+  await expect(getOrderState(page, 'Open')).toBeVisible();
+
+  await linkSimulatedBroker(getStackContext(), user.userId, 'kite');
+
+  await expect(getVisibleText(page, /no longer linked/)).toBeVisible();
+});

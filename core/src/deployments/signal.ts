@@ -10,7 +10,6 @@ const MAX_ON_TIME_DELAY_MS = 2 * MINUTE_MS;
 /** `instrumentId`, `side` and `product` are those of the order that the signal asks for. */
 const signalFieldsSchema = orderableSignalSchema.extend({
   id: z.string(),
-  deploymentId: z.string(),
   strategyName: z.string(),
   tickSize: z.number(),
   lotSize: z.number(),

@@ -5,7 +5,7 @@ import { type BrokerAccount, buildOrderId, getOrderState, type Order } from './o
 import { appendEvent, getDayEnd, readBrokerFields } from './order-transitions';
 import type { OrderTerms, Ticket } from './ticket';
 
-type OrderDraft = OrderTerms & Pick<Ticket, 'key' | 'instrumentId' | 'signalId'>;
+type OrderDraft = OrderTerms & Pick<Ticket, 'key' | 'instrumentId' | 'isExit' | 'signalId'>;
 
 interface OrderRouting {
   account: BrokerAccount;
@@ -21,6 +21,7 @@ function createSubmittedOrder(userId: string, draft: OrderDraft, now: number): O
     account: null,
     brokerOrderId: null,
     isExternal: false,
+    isExit: draft.isExit,
     signalId: draft.signalId ?? null,
     instrumentId: draft.instrumentId,
     symbol: formatInstrumentId(draft.instrumentId),
@@ -93,6 +94,7 @@ export function createExternalOrder(
     paper: false,
     account,
     isExternal: true,
+    isExit: false,
     signalId: null,
     instrumentId,
     symbol: instrumentId ? formatInstrumentId(instrumentId) : brokerSymbol,

@@ -14,6 +14,8 @@ import {
   sideSchema,
 } from '../market';
 
+import { ticketSchema } from './ticket';
+
 /** Whether the order reached the broker, which `status` alone cannot express. */
 const placementSchema = z.enum([
   /** Recorded and possibly sent, but not acknowledged. It is never sent again. */
@@ -59,6 +61,7 @@ export const orderSchema = orderAmountsSchema.extend({
   brokerOrderId: z.string().nullable(),
   /** True for an order that was placed outside the app. */
   isExternal: z.boolean(),
+  isExit: ticketSchema.shape.isExit,
   signalId: z.string().nullable(),
   /** Null for an instrument that the app does not list. */
   instrumentId: instrumentIdSchema.nullable(),

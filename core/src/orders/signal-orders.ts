@@ -9,7 +9,10 @@ import type { Ticket } from './ticket';
 /** The fields of `signals/{signalId}` that placing an order reads and writes. */
 export const orderableSignalSchema = z.object({
   userId: z.string(),
+  deploymentId: z.string(),
   mode: z.enum(['live', 'paper']),
+  /** Only an exit signal has one. */
+  entrySignalId: z.string().optional(),
   instrumentId: instrumentIdSchema,
   side: sideSchema,
   product: productSchema,
@@ -27,6 +30,11 @@ export function isStandingOrder({ status }: Order): boolean {
   return status !== 'rejected' && status !== 'cancelled';
 }
 
+/** False only for an order that is known to have ended unfilled. */
+export function mayHaveFills(order: Order): boolean {
+  return order.filledQty > 0 || isStandingOrder(order);
+}
+
 /** Returns the user-facing reason why `signal` cannot give the live order in `ticket`, or null. */
 export function findSignalIssue(signal: OrderableSignal, ticket: Ticket): string | null {
   if (signal.mode === 'paper') return 'A paper alert can’t place a real order.';
@@ -34,7 +42,8 @@ export function findSignalIssue(signal: OrderableSignal, ticket: Ticket): string
   const matchesSignal =
     ticket.instrumentId === signal.instrumentId &&
     ticket.side === signal.side &&
-    ticket.product === signal.product;
+    ticket.product === signal.product &&
+    ticket.isExit === (signal.entrySignalId !== undefined);
   return matchesSignal ? null : 'An order from an alert keeps its instrument, side and product.';
 }
 

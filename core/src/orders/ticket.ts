@@ -47,6 +47,8 @@ export const ticketSchema = z.object({
   product: productSchema,
   /** Whether the user was told that the order waits for the next open. */
   allowsAfterMarket: z.boolean().default(false),
+  /** A reduce-only order: refused if it would open, add to or reverse a position. */
+  isExit: z.boolean().default(false),
   signalId: documentIdSchema.optional(),
 });
 export type Ticket = z.infer<typeof ticketSchema>;

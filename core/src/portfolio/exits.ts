@@ -7,6 +7,7 @@ import {
   type BrokerPosition,
   brokerPositionSchema,
 } from '../brokers';
+import { formatCount } from '../format';
 import { instrumentIdSchema, productSchema, type Side, sideSchema } from '../market';
 import { getWorkingQuantity, type Order } from '../orders';
 
@@ -87,10 +88,21 @@ export function buildPortfolio(
   };
 }
 
-/** Whether `order` only reduces what `portfolio` holds. */
-export function isExitOrder({ positions, holdings }: Portfolio, order: ExitOrder): boolean {
+/** Returns the largest quantity at which `order` only reduces what `portfolio` holds. */
+export function getExitableQuantity(
+  { positions, holdings }: Portfolio,
+  order: Omit<ExitOrder, 'qty'>,
+): number {
   const matchingExits = [...positions, ...holdings]
     .flatMap(({ exit }) => exit ?? [])
     .filter((exit) => buildExitKey(exit) === buildExitKey(order));
-  return order.qty <= sumBy(matchingExits, (exit) => exit.qty);
+  return sumBy(matchingExits, (exit) => exit.qty);
+}
+
+/** Returns the user-facing reason why `quantity` cannot be exited, or null. */
+export function findExitIssue(quantity: number, exitableQuantity: number): string | null {
+  if (quantity <= exitableQuantity) return null;
+  return exitableQuantity === 0
+    ? 'There is nothing left to exit in this account. It is closed, or another order already covers it.'
+    : `Only ${formatCount(exitableQuantity)} left to exit. The rest is closed, or another order already covers it.`;
 }

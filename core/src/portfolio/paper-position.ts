@@ -25,6 +25,8 @@ export const paperPositionSchema = z.object({
   avgPrice: z.number(),
   /** In rupees before charges, since the position was last opened from 0. */
   realisedPnl: z.number(),
+  /** `pending` on an open future, and `done` once its contract's expiry has closed it. */
+  settlement: z.enum(['none', 'pending', 'done']).default('none'),
   /** `qty` and `avgPrice` reflect every split up to this time. */
   updatedAt: z.number(),
 });

@@ -19,7 +19,7 @@ import {
 import { type ExitOrder, getExitSide, isHoldingSale, type Portfolio } from './exits';
 import { calculatePaperPnl, type PaperPosition } from './paper-position';
 
-/** An expired contract has no price to exit at, so its paper position is only listed for a while. */
+/** An expiry closes a paper position at night, so its result stays listed for a while. */
 const EXPIRED_CONTRACT_DISPLAY_DAYS = 7;
 
 /** A position, a holding or a paper position, valued at the latest price. */
@@ -109,7 +109,7 @@ function hasExpiredBefore({ instrumentId }: PaperPosition, date: ExchangeDate): 
   return expiry !== undefined && expiry < date;
 }
 
-/** Lists open paper positions, and those closed on the date of `now`. */
+/** Lists open paper positions, those closed on the date of `now`, and those that expired lately. */
 export function buildPaperRows(
   positions: readonly PaperPosition[],
   quotes: LastPrices,
@@ -118,7 +118,10 @@ export function buildPaperRows(
   const today = toExchangeDate(now);
   const oldestListedExpiry = addExchangeDays(today, -EXPIRED_CONTRACT_DISPLAY_DAYS);
   const rows = positions
-    .filter(({ qty, updatedAt }) => qty !== 0 || updatedAt >= getDayStart(now))
+    .filter(
+      ({ qty, settlement, updatedAt }) =>
+        qty !== 0 || settlement === 'done' || updatedAt >= getDayStart(now),
+    )
     .filter((position) => !hasExpiredBefore(position, oldestListedExpiry))
     .map((position): PortfolioRow => {
       const { id, instrumentId, symbol, product, qty, avgPrice } = position;
@@ -136,6 +139,7 @@ export function buildPaperRows(
         lastPrice,
         pnl,
       };
+      if (position.settlement === 'done') return { ...row, state: 'expired', exit: null };
       if (qty === 0) return { ...row, state: 'closed', exit: null };
       if (hasExpiredBefore(position, today)) return { ...row, state: 'expired', exit: null };
       const exit = { instrumentId, side: getExitSide(qty), product, qty: Math.abs(qty) };

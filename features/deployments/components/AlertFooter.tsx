@@ -32,16 +32,21 @@ function PlaceOrderButton({ signal, quantity }: { signal: Signal; quantity: numb
   const { t } = useTranslation('deployments');
   const router = useRouter();
   const { instrumentId, side, product, id: signalId } = signal;
+  const ticketHref = buildTicketHref({
+    instrumentId,
+    side,
+    qty: quantity,
+    product,
+    paper: false,
+    isExit: signal.kind === 'exit',
+    signalId,
+  });
   return (
     <ActionButton
       label={t('alert.placeOrder')}
       requiresNetwork
       disabled={useBrokerLink().state === 'expired'}
-      onPress={() =>
-        router.push(
-          buildTicketHref({ instrumentId, side, qty: quantity, product, paper: false, signalId }),
-        )
-      }
+      onPress={() => router.push(ticketHref)}
     />
   );
 }

@@ -4,10 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useBrokerLink } from '@/features/broker';
-import { ActionButton } from '@/shared/components';
+import { ActionButton, Notice } from '@/shared/components';
 import {
   canCancelOrder,
   canModifyOrder,
+  isOrderInAccount,
   isStandingOrder,
   type ModifiableOrder,
   type Order,
@@ -46,13 +47,16 @@ function OrderAgainButton({ order }: { order: Order }): ReactNode {
 
 export function OrderActions({ order, onModify, onCancel }: OrderActionsProps): ReactNode {
   const { t } = useTranslation('orders');
-  const isLinked = useBrokerLink().state === 'linked';
+  const { state, status, isLoading } = useBrokerLink();
   if (!canCancelOrder(order)) return <OrderAgainButton order={order} />;
+  if (!isLoading && !(status && isOrderInAccount(order, status))) {
+    return <Notice kind="warning" message={t('book.accountNotLinked')} />;
+  }
 
   const buttonProps = {
     isCompact: true,
     requiresNetwork: true,
-    disabled: !isLinked,
+    disabled: state !== 'linked',
     className: 'grow',
   };
   return (

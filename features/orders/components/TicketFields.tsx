@@ -17,8 +17,8 @@ interface TicketFieldsProps {
   instrument: Instrument;
   routing: TicketRouting;
   currentPrice: number | null;
-  /** An alert fixes the side and the product. */
   isFromAlert: boolean;
+  isExit: boolean;
 }
 
 export function TicketFields({
@@ -27,10 +27,12 @@ export function TicketFields({
   routing,
   currentPrice,
   isFromAlert,
+  isExit,
 }: TicketFieldsProps): ReactNode {
   const { t } = useTranslation(['orders', 'common']);
   const { field: side } = useController({ control, name: 'side' });
   const { field: product } = useController({ control, name: 'product' });
+  const hasFixedSideAndProduct = isFromAlert || isExit;
 
   function getProductHint(): string | undefined {
     if (routing.squareOffTime === null) return undefined;
@@ -43,9 +45,9 @@ export function TicketFields({
 
   return (
     <Panel className="gap-4">
-      {isFromAlert ? (
+      {hasFixedSideAndProduct ? (
         <ValueRow
-          label={t('ticket.fromAlert')}
+          label={t(isFromAlert ? 'ticket.fromAlert' : 'ticket.exit')}
           value={`${t(`common:side.${side.value}`)} · ${t(`product.${product.value}`)}`}
         />
       ) : (
@@ -58,7 +60,7 @@ export function TicketFields({
       )}
       <OrderAmountFields control={control} instrument={instrument} />
       <OrderTypeField control={control} currentPrice={currentPrice} />
-      {!isFromAlert && (
+      {!hasFixedSideAndProduct && (
         <FieldFrame label={t('ticket.product')} hint={getProductHint()}>
           <ChoiceBar
             label={t('ticket.product')}

@@ -64,6 +64,7 @@ export function TicketForm({ instrument, params, deviceKey }: TicketFormProps): 
       instrumentId: instrument.id,
       paper: routing.isPaper,
       allowsAfterMarket: routing.timing.kind === 'afterMarket',
+      isExit: params.isExit,
       signalId: params.signalId,
     }),
   );
@@ -105,6 +106,7 @@ export function TicketForm({ instrument, params, deviceKey }: TicketFormProps): 
         routing={routing}
         currentPrice={currentPrice}
         isFromAlert={params.signalId !== undefined}
+        isExit={params.isExit}
       />
       <TicketEstimate
         instrument={instrument}

@@ -14,16 +14,18 @@ export const ticketParamsSchema = z.object({
   price: optionalTextSchema,
   product: productSchema.optional().catch(undefined),
   signalId: optionalTextSchema,
+  /** Fixes the side and the product, and makes the order reduce-only. */
+  isExit: z.stringbool().catch(false),
   /** Fixes the ticket as paper or live. Without it, the user chooses. */
   paper: z.stringbool().optional().catch(undefined),
 });
 export type TicketParams = z.infer<typeof ticketParamsSchema>;
 
 type TicketPrefill = Pick<Ticket, 'instrumentId' | 'side' | 'qty' | 'product' | 'paper'> &
-  Partial<Pick<Ticket, 'price' | 'signalId'>>;
+  Partial<Pick<Ticket, 'price' | 'signalId' | 'isExit'>>;
 
 export function buildTicketHref(prefill: TicketPrefill): Href {
-  const { instrumentId, side, qty, price, product, paper, signalId } = prefill;
+  const { instrumentId, side, qty, price, product, paper, signalId, isExit } = prefill;
   return {
     pathname: '/order-ticket',
     params: {
@@ -34,6 +36,7 @@ export function buildTicketHref(prefill: TicketPrefill): Href {
       paper: String(paper),
       ...(price && { price }),
       ...(signalId && { signalId }),
+      ...(isExit && { isExit: 'true' }),
     },
   };
 }

@@ -41,7 +41,7 @@ export function PortfolioRowCard({ row, view }: PortfolioRowCardProps): ReactNod
 
   function describeHeldQuantity(): string {
     const quantity = describeQuantity(Math.abs(row.qty), row.instrumentId, view.brokerId);
-    if (row.state === 'closed') return t('row.closed');
+    if (row.qty === 0) return t('row.closed');
     if (row.state === 'soldFromHoldings') return t('row.soldFromHoldings', { quantity });
     return row.qty < 0 ? t('row.short', { quantity }) : quantity;
   }
@@ -69,7 +69,7 @@ export function PortfolioRowCard({ row, view }: PortfolioRowCardProps): ReactNod
           <AppText variant="label" isNumeric>
             {details.join(' · ')}
           </AppText>
-          {row.state !== 'closed' && (
+          {row.qty !== 0 && (
             <View className="flex-row flex-wrap gap-x-3">
               <AppText variant="caption" tone="muted" isNumeric>
                 {t('row.average', { price: formatPrice(row.avgPrice, tickSize) })}

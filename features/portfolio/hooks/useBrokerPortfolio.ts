@@ -52,7 +52,7 @@ export function useBrokerPortfolio(tab: keyof typeof ROW_BUILDERS): PortfolioVie
   }
 
   function openTicket(exit: ExitOrder | null): void {
-    if (exit && exit.qty > 0) router.push(buildTicketHref({ ...exit, paper: false }));
+    if (exit && exit.qty > 0) router.push(buildTicketHref({ ...exit, paper: false, isExit: true }));
     else showToast(t('exit.nothingLeft'));
   }
 

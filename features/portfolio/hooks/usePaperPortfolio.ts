@@ -56,7 +56,7 @@ export function usePaperPortfolio(): PortfolioView {
     feed: quoteBatch,
     canExit: !splitCheck.isFetching,
     openExit({ exit }) {
-      if (exit) router.push(buildTicketHref({ ...exit, paper: true }));
+      if (exit) router.push(buildTicketHref({ ...exit, paper: true, isExit: true }));
     },
   };
 }

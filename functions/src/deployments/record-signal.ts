@@ -40,6 +40,7 @@ export async function recordSignal(
     key: signalId,
     signalId,
     qty,
+    isExit: signal.kind === 'exit',
     fillPrice: signal.price,
     // A late signal was priced on the candles as they stood when it was created.
     pricedAt: signal.createdAt,

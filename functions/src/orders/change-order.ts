@@ -16,6 +16,7 @@ import { BrokerError, isBrokerError } from '../brokers';
 import { readPlan } from '../plans';
 import { readOwnedDocument, type ServerContext } from '../platform';
 
+import { requireBrokerPosition } from './exit-check';
 import { createExpiredPlanError } from './expired-plan-error';
 import { type OrderSession, runWithOrderSession } from './order-session';
 import { getOrderReference, updateOrder } from './order-store';
@@ -115,6 +116,9 @@ export async function modifyOrder(
       findLotIssue(instrument, qty) ??
       findTickIssue(instrument, price);
     if (issue) throw new CallError('invalid', issue);
+    if (order.isExit && qty > order.qty) {
+      await requireBrokerPosition(context, userId, { ...order, qty: qty - order.qty });
+    }
     const modification = { brokerOrderId, quantity: qty, limitPrice: price };
     await session.broker.modifyOrder(session.access, modification);
   }

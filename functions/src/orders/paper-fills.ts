@@ -22,7 +22,7 @@ import { openFeed } from '../market-data';
 import { readPlan } from '../plans';
 import { type ServerContext, updateAtomically } from '../platform';
 
-import { createExpiredPlanError } from './expired-plan-error';
+import { assertWithinPosition, isReduceOnly } from './exit-check';
 import { findOrder, getOrderReference } from './order-store';
 
 interface PaperFill {
@@ -34,6 +34,7 @@ interface PaperFill {
   /** Shares or lots; 1 or more. */
   qty: number;
   product: Product;
+  isExit?: boolean;
   fillPrice: number;
   /** When `fillPrice` was quoted. A split since then rescales the fill. */
   pricedAt: number;
@@ -58,8 +59,8 @@ function applySplits(position: PaperPosition, splits: readonly Split[]): PaperPo
 }
 
 /**
- * Writes a complete paper order and its position in one commit, once per `key`. With an expired
- * plan, throws `subscribe` unless the fill only reduces the position.
+ * Writes a complete paper order and its position in one commit, once per `key`. An exit, and
+ * any fill with an expired plan, is refused unless it only reduces the position.
  */
 export async function recordPaperFill(
   context: ServerContext,
@@ -67,7 +68,7 @@ export async function recordPaperFill(
   fill: PaperFill,
 ): Promise<PlacementResult> {
   const { db, clock } = context;
-  const { instrumentId, side, product, lotSize, signalId } = fill;
+  const { instrumentId, side, product, lotSize, signalId, isExit = false } = fill;
   const [plan, splitsByInstrument] = await Promise.all([
     readPlan(context, userId),
     loadSplits(context, userId, [instrumentId]),
@@ -85,19 +86,23 @@ export async function recordPaperFill(
     if (existingOrder) return { result: { order: existingOrder, isRepeat: true } };
 
     const balance = data ? applySplits(paperPositionSchema.parse(data), splits) : FLAT_BALANCE;
-    const isExit = side === getExitSide(balance.qty) && qty <= Math.abs(balance.qty);
-    if (plan === 'expired' && !isExit) throw createExpiredPlanError();
+    if (isReduceOnly(plan, { isExit })) {
+      const exitableQuantity = side === getExitSide(balance.qty) ? Math.abs(balance.qty) : 0;
+      assertWithinPosition({ qty, isExit }, exitableQuantity);
+    }
 
     const now = clock.now();
-    const draft = { ...fill, qty, price: fill.limitPrice ?? null };
+    const draft = { ...fill, qty, isExit, price: fill.limitPrice ?? null };
     const order = createPaperOrder(userId, draft, avgPrice, now);
     batch.create(getOrderReference(db, order.id), order);
     if (signalId) {
       const signalReference = db.collection(COLLECTIONS.signals).doc(signalId);
       batch.update(signalReference, { acted: true, orderId: order.id });
     }
+    const nextBalance = applyFill(balance, { side, qty, avgPrice }, lotSize);
+    const isFuture = parseInstrumentId(instrumentId).expiry !== undefined;
     const position: PaperPosition = {
-      ...applyFill(balance, { side, qty, avgPrice }, lotSize),
+      ...nextBalance,
       id: positionId,
       userId,
       paper: true,
@@ -105,6 +110,7 @@ export async function recordPaperFill(
       symbol: formatInstrumentId(instrumentId),
       product,
       lotSize,
+      settlement: isFuture && nextBalance.qty !== 0 ? 'pending' : 'none',
       updatedAt: now,
     };
     return { fields: position, result: { order, isRepeat: false } };

@@ -11,16 +11,15 @@ import {
   type OrderTiming,
   type Ticket,
 } from '@candlewright/core/orders';
-import { isExitOrder } from '@candlewright/core/portfolio';
+import { noop } from 'es-toolkit';
 
 import { loadCalendars } from '../market-data';
 import { readPlan } from '../plans';
 import { enforceUserRateLimit, type ServerContext } from '../platform';
 
-import { createExpiredPlanError } from './expired-plan-error';
+import { isReduceOnly, requireBrokerPosition } from './exit-check';
 import { ORDER_RATE_LIMITS } from './order-rate-limits';
 import { type OrderSession, runWithOrderSession } from './order-session';
-import { readPortfolio } from './read-portfolio';
 import { recordOrder } from './record-order';
 import { sendOrder } from './send-order';
 
@@ -45,24 +44,35 @@ function assertValidTiming({ broker }: OrderSession, timing: OrderTiming, ticket
   }
 }
 
-/** Checks, records and sends `ticket`. Throws without sending if its key already has an order. */
+/** For a promise that is awaited later or never: its rejection must not end the process. */
+function markHandled<Result>(promise: Promise<Result>): Promise<Result> {
+  promise.catch(noop);
+  return promise;
+}
+
+/**
+ * Checks, records and sends `ticket`. Throws without sending if its key already has an order.
+ * Independent Firestore requests overlap, which leaves three sequential round trips.
+ */
 export function placeLiveOrder(
   context: ServerContext,
   userId: string,
   ticket: Ticket,
 ): Promise<Order> {
   const { db, clock } = context;
+  const reads = markHandled(Promise.all([readPlan(context, userId), loadCalendars(db)]));
+  const rateLimitCheck = markHandled(
+    enforceUserRateLimit(context, userId, ORDER_RATE_LIMITS.placeLive),
+  );
+
   return runWithOrderSession(context, userId, async (session) => {
     const instrument = session.master.getInstrument(ticket.instrumentId);
     assertValidTerms(session, instrument, ticket);
 
-    const [plan, calendars] = await Promise.all([
-      readPlan(context, userId),
-      loadCalendars(db),
-      enforceUserRateLimit(context, userId, ORDER_RATE_LIMITS.placeLive),
-    ]);
-    if (plan === 'expired' && !isExitOrder(await readPortfolio(context, userId), ticket)) {
-      throw createExpiredPlanError();
+    const [plan, calendars] = await reads;
+    if (isReduceOnly(plan, ticket)) {
+      await rateLimitCheck;
+      await requireBrokerPosition(context, userId, ticket);
     }
 
     const now = clock.now();
@@ -71,7 +81,9 @@ export function placeLiveOrder(
     const opensAt = timing.kind === 'afterMarket' ? timing.opensAt : null;
     const order = createLiveOrder(userId, ticket, { account: session.account, opensAt }, now);
 
+    const permit = markHandled(session.access.acquirePermit('order'));
+    await rateLimitCheck;
     await recordOrder(db, order, ticket);
-    return sendOrder(context, session, order, ticket);
+    return sendOrder(context, session, { order, ticket, permit });
   });
 }

@@ -64,7 +64,7 @@ export async function placeOrder(
     const existingOrder = await findOrder(context.db, buildOrderId(userId, ticket.key));
     if (!existingOrder) throw error;
     if (!(error instanceof CallError) && !isWriteConflict(error)) {
-      logger.error(`Placing order ${existingOrder.id} failed after it was recorded`, error);
+      logger.error('Placing a recorded order failed', error, { orderId: existingOrder.id });
     }
     return { order: existingOrder, isRepeat: true };
   }

@@ -6,7 +6,7 @@ import {
 } from '@candlewright/core/orders';
 import * as logger from 'firebase-functions/logger';
 
-import { type BrokerAccess, BrokerError } from '../brokers';
+import { BrokerError } from '../brokers';
 import type { ServerContext } from '../platform';
 
 import type { OrderSession } from './order-session';
@@ -16,20 +16,11 @@ import { buildOrderTag } from './order-tag';
 /** An instance that stalls for longer must not send: the order may by then count as not placed. */
 const SEND_TIMEOUT_MS = 30_000;
 
-function addSendDeadline(
-  { clock }: ServerContext,
-  access: BrokerAccess,
-  deadline: number,
-): BrokerAccess {
-  return {
-    ...access,
-    async acquirePermit(requestClass) {
-      await access.acquirePermit(requestClass);
-      if (clock.now() > deadline) {
-        throw new BrokerError('unavailable', 'It couldn’t be sent in time. Try again.');
-      }
-    },
-  };
+interface OutgoingOrder {
+  order: Order;
+  ticket: Ticket;
+  /** The broker's rate limit permit for this order's one request. */
+  permit: Promise<void>;
 }
 
 function toPlacementReply({ kind, message }: BrokerError): PlacementReply {
@@ -48,8 +39,7 @@ function toPlacementReply({ kind, message }: BrokerError): PlacementReply {
 export async function sendOrder(
   context: ServerContext,
   session: OrderSession,
-  order: Order,
-  ticket: Ticket,
+  { order, ticket, permit }: OutgoingOrder,
 ): Promise<Order> {
   async function storeReply(reply: PlacementReply): Promise<Order> {
     const update = await updateOrder(context.db, order, (current) =>
@@ -58,7 +48,14 @@ export async function sendOrder(
     return update.order;
   }
 
-  const access = addSendDeadline(context, session.access, order.placedAt + SEND_TIMEOUT_MS);
+  async function acquirePermit(): Promise<void> {
+    await permit;
+    if (context.clock.now() > order.placedAt + SEND_TIMEOUT_MS) {
+      throw new BrokerError('unavailable', 'It couldn’t be sent in time. Try again.');
+    }
+  }
+
+  const access = { ...session.access, acquirePermit };
   try {
     const brokerOrderId = await session.broker.placeOrder(access, {
       instrument: session.master.getInstrument(ticket.instrumentId),

@@ -6,14 +6,18 @@ import {
   rescalePaperPositionsCall,
   startHoldingsAuthorisationCall,
 } from '@candlewright/core/portfolio';
+import { onSchedule, type ScheduleFunction } from 'firebase-functions/scheduler';
 
 import { readPortfolio, rescalePaperPositions, runWithOrderSession } from '../orders';
 import {
   type Callable,
   createCallable,
   enforceUserRateLimit,
+  LIGHT_FUNCTION_OPTIONS,
   type ServerContext,
 } from '../platform';
+
+import { settlePaperPositions } from './settle-paper-positions';
 
 function startHoldingsAuthorisation(
   context: ServerContext,
@@ -31,7 +35,9 @@ function startHoldingsAuthorisation(
   });
 }
 
-export function createPortfolioFunctions(context: ServerContext): Record<string, Callable> {
+export function createPortfolioFunctions(
+  context: ServerContext,
+): Record<string, Callable | ScheduleFunction> {
   return {
     getPortfolio: createCallable(getPortfolioCall, async ({ userId }) => {
       await enforceUserRateLimit(context, userId, { name: 'portfolio', callsPerMinute: 60 });
@@ -58,5 +64,11 @@ export function createPortfolioFunctions(context: ServerContext): Record<string,
       await rescalePaperPositions(context, userId);
       return {};
     }),
+
+    // MCX closes last, by 23:55, and an expired contract has no quote after midnight.
+    settlePaperPositions: onSchedule(
+      { ...LIGHT_FUNCTION_OPTIONS, schedule: '56-59 23 * * *', timeZone: 'Asia/Kolkata' },
+      () => settlePaperPositions(context),
+    ),
   };
 }

@@ -48,6 +48,7 @@ test('every function without a call contract is a trigger, a schedule or a broke
     'resumeJob',
     'runEvaluationJob',
     'runLiveScans',
+    'settlePaperPositions',
     'sweepAccounts',
     'sweepJobs',
     'sweepOrders',

@@ -1,5 +1,8 @@
+import { DAY_MS } from '@candlewright/core/market';
 import { summarizeSignalOrders } from '@candlewright/core/orders';
 import { listSignalOrders } from '@candlewright/functions/orders';
+
+import { linkBroker } from '../broker-links/link-broker';
 
 import { createTicket, expectRefusal, setUpOrderServer, type Trader } from './trader';
 
@@ -7,9 +10,19 @@ jest.mock('firebase-functions/logger');
 
 const { createTrader } = setUpOrderServer();
 
-async function storeSignal({ server, userId }: Trader, overrides: object = {}) {
+async function storeSignal(
+  { server, userId }: Trader,
+  overrides: object = {},
+  deploymentOverrides: object = {},
+) {
+  const deployment = await server.db.collection('deployments').add({
+    state: 'active',
+    validUntil: server.clock.now() + DAY_MS,
+    ...deploymentOverrides,
+  });
   const reference = await server.db.collection('signals').add({
     userId,
+    deploymentId: deployment.id,
     mode: 'live',
     instrumentId: 'NSE:TCS',
     side: 'buy',
@@ -80,4 +93,45 @@ test('a live signal gives no paper order', async () => {
     trader.placeOrder({ signalId: await storeSignal(trader), paper: true }),
     'invalid',
   );
+});
+
+test.each([{ state: 'paused' }, { state: 'stopped' }, { validUntil: 0 }])(
+  'an entry signal of a deployment with %j gives no order',
+  async (deploymentFields) => {
+    const trader = await createTrader();
+    const signalId = await storeSignal(trader, {}, deploymentFields);
+
+    await expectRefusal(trader.placeOrder({ signalId }), 'conflict', 'isn’t running');
+  },
+);
+
+describe('an exit signal after an entry of 10 shares', () => {
+  let trader: Trader;
+  let signalId: string;
+
+  beforeEach(async () => {
+    trader = await createTrader('upstox');
+    const entrySignalId = await storeSignal(trader);
+    await trader.placeOrder({ signalId: entrySignalId });
+    signalId = await storeSignal(trader, { side: 'sell', entrySignalId }, { state: 'stopped' });
+  });
+
+  test('gives an order although its deployment has stopped', async () => {
+    const order = await trader.placeOrder({ signalId, side: 'sell', isExit: true });
+
+    expect(order.placement).toBe('confirmed');
+  });
+
+  test('gives no order that is not reduce-only', async () => {
+    await expectRefusal(trader.placeOrder({ signalId, side: 'sell', qty: 20 }), 'conflict');
+  });
+
+  test('does not sell the same stock in an account that was linked afterwards', async () => {
+    await linkBroker(trader.server, trader.userId, 'kite');
+    await trader.placeOrder();
+
+    const exit = trader.placeOrder({ signalId, side: 'sell', isExit: true });
+
+    await expectRefusal(exit, 'conflict', 'Link the one that you used');
+  });
 });

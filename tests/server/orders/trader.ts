@@ -31,6 +31,7 @@ export function createTicket(overrides: Partial<Ticket> = {}): Ticket {
     price: null,
     product: 'intraday',
     allowsAfterMarket: false,
+    isExit: false,
     ...overrides,
   };
 }

@@ -37,6 +37,7 @@ export function createOrder(terms: Partial<OrderTerms> = {}) {
       qty: 10,
       price: 800,
       product: 'delivery',
+      isExit: false,
       ...terms,
     },
     { account: { broker: 'kite', brokerUserId: 'AB1234' }, opensAt: null },
