@@ -24,6 +24,11 @@ module.exports = ({ projectRoot }) => {
       versionCode: 1,
       // A backup would copy the sign-in session to another device.
       allowBackup: false,
+      // Added by expo-file-system. The app writes only to its own cache directory.
+      blockedPermissions: [
+        'android.permission.READ_EXTERNAL_STORAGE',
+        'android.permission.WRITE_EXTERNAL_STORAGE',
+      ],
       adaptiveIcon: {
         foregroundImage: getAssetPath('logo.png'),
         backgroundColor: colors.dark.page,
@@ -31,9 +36,9 @@ module.exports = ({ projectRoot }) => {
     },
     web: { output: 'single', favicon: getAssetPath('icon.png') },
     plugins: [
-      'expo-router',
+      ['expo-router', { sitemap: false }],
       'expo-font',
-      'expo-secure-store',
+      ['expo-secure-store', { faceIDPermission: false }],
       'expo-web-browser',
       '@react-native-community/datetimepicker',
       [

@@ -3,6 +3,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { useFonts } from 'expo-font';
+import { ThemeProvider as NavigationThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { type PropsWithChildren, type ReactNode, useEffect, useMemo } from 'react';
@@ -13,6 +14,7 @@ import { PaperProvider, type ProviderProps } from 'react-native-paper';
 import type { IconName } from '../components/display/AppIcon';
 import { ToastHost } from '../components/feedback/ToastHost';
 import { i18n } from '../i18n';
+import { createNavigationTheme } from '../theme/navigation-theme';
 import { createPaperTheme } from '../theme/paper-theme';
 import { ThemeScope } from '../theme/ThemeScope';
 import { useThemeName } from '../theme/usePalette';
@@ -34,6 +36,7 @@ export function InterfaceProvider({ children }: PropsWithChildren): ReactNode {
   });
   const themeName = useThemeName();
   const paperTheme = useMemo(() => createPaperTheme(themeName), [themeName]);
+  const navigationTheme = useMemo(() => createNavigationTheme(themeName), [themeName]);
   useEffect(() => void setBackgroundColorAsync(paperTheme.colors.background), [paperTheme]);
 
   if (!hasFonts && !fontError) return null;
@@ -43,7 +46,9 @@ export function InterfaceProvider({ children }: PropsWithChildren): ReactNode {
         <ThemeScope className="flex-1 bg-page">
           <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
             <StatusBar style={themeName === 'dark' ? 'light' : 'dark'} />
-            <ToastHost>{children}</ToastHost>
+            <NavigationThemeProvider value={navigationTheme}>
+              <ToastHost>{children}</ToastHost>
+            </NavigationThemeProvider>
           </PaperProvider>
         </ThemeScope>
       </I18nextProvider>

@@ -6,6 +6,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import type { GoogleSignIn } from './app-services';
+import { GOOGLE_REDIRECT_PATH } from './deep-links';
 
 const SCOPES = ['openid', 'email'];
 
@@ -20,7 +21,7 @@ async function promptForConsent(request: AuthRequest): Promise<Record<string, st
 async function requestWithCodeFlow(clientId: string): Promise<string | null> {
   const { ios, android } = Constants.expoConfig ?? {};
   const applicationId = Platform.OS === 'ios' ? ios?.bundleIdentifier : android?.package;
-  const redirectUri = makeRedirectUri({ native: `${applicationId}:/oauthredirect` });
+  const redirectUri = makeRedirectUri({ native: `${applicationId}:${GOOGLE_REDIRECT_PATH}` });
   const request = new AuthRequest({ clientId, redirectUri, scopes: SCOPES });
   const params = await promptForConsent(request);
   if (!params) return null;

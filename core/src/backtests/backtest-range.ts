@@ -1,15 +1,9 @@
-import { tz } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
 import type { Duration } from 'date-fns';
+import { formatISO } from 'date-fns/formatISO';
 import { sub } from 'date-fns/sub';
 
-import {
-  addExchangeDays,
-  type ExchangeDate,
-  isIntraday,
-  parseExchangeDate,
-  type Timeframe,
-  toExchangeDate,
-} from '../market';
+import { addExchangeDays, type ExchangeDate, isIntraday, type Timeframe } from '../market';
 
 /** Both dates are inclusive. */
 export interface DateRange {
@@ -43,8 +37,8 @@ export function getRangeOptions(timeframe: Timeframe): RangeOptions {
 }
 
 export function subtractPreset(date: ExchangeDate, preset: RangePreset): ExchangeDate {
-  const start = sub(parseExchangeDate(date), PRESET_DURATIONS[preset], { in: tz('+05:30') });
-  return toExchangeDate(start.getTime());
+  const start = sub(date, PRESET_DURATIONS[preset], { in: utc });
+  return formatISO(start, { representation: 'date' });
 }
 
 /** Ends yesterday: today's bars still change, so including them would refetch every instrument. */

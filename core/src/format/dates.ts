@@ -1,11 +1,12 @@
-import { tz } from '@date-fns/tz';
+import { utc } from '@date-fns/utc';
 import { format } from 'date-fns/format';
 
-const EXCHANGE_ZONE = tz('+05:30');
+import { EXCHANGE_UTC_OFFSET_MS } from '../market';
 
 /** Formats `time` in exchange time with a date-fns `pattern`, whatever the host's zone. */
 export function formatExchangeTime(time: number, pattern: string): string {
-  return format(time, pattern, { in: EXCHANGE_ZONE });
+  // Shifted UTC needs no Intl time zone, whose support differs between JavaScript engines.
+  return format(time + EXCHANGE_UTC_OFFSET_MS, pattern, { in: utc });
 }
 
 export function formatDate(time: number): string {

@@ -4,7 +4,7 @@ export const MINUTE_MS = 60_000;
 export const DAY_MS = 86_400_000;
 
 // Asia/Kolkata has had no daylight saving since 1945, so per-bar code can use a fixed offset.
-const EXCHANGE_UTC_OFFSET_MS = 330 * MINUTE_MS;
+export const EXCHANGE_UTC_OFFSET_MS = 330 * MINUTE_MS;
 const EPOCH_WEEKDAY = 4;
 
 /** A calendar date in exchange time, as `yyyy-MM-dd`. Such strings sort chronologically. */

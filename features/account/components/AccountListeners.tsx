@@ -1,6 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
-import { useRouter } from 'expo-router';
-import { useEffect } from 'react';
+import { usePathname, useRouter } from 'expo-router';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePendingReferralStore } from '@/features/auth';
@@ -18,14 +18,18 @@ const PURCHASE_SYNC_INTERVAL_MS = 3_600_000;
 function useNotificationRouting(): void {
   const { push } = useServices();
   const router = useRouter();
-  useEffect(
-    () =>
-      push?.onOpen((payload) => {
-        const result = pushPayloadSchema.safeParse(payload);
-        if (result.success) router.push(result.data.path);
-      }),
-    [push, router],
-  );
+  // The start route redirects by replacing the top screen, which would be the notification's.
+  const isOnStartRoute = usePathname() === '/';
+  const [hasLeftStartRoute, setHasLeftStartRoute] = useState(false);
+  if (!isOnStartRoute && !hasLeftStartRoute) setHasLeftStartRoute(true);
+
+  useEffect(() => {
+    if (!hasLeftStartRoute) return undefined;
+    return push?.onOpen((payload) => {
+      const result = pushPayloadSchema.safeParse(payload);
+      if (result.success) router.push(result.data.path);
+    });
+  }, [hasLeftStartRoute, push, router]);
 }
 
 function usePendingReferral(): void {

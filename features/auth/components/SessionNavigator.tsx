@@ -2,8 +2,8 @@ import { Stack } from 'expo-router';
 import { hide as hideSplashScreen, preventAutoHideAsync } from 'expo-splash-screen';
 import { type ReactNode, useEffect } from 'react';
 
-import { useStackOptions } from '@/shared/hooks/useStackOptions';
 import { UserIdContext } from '@/shared/hooks/useUserId';
+import { STACK_OPTIONS } from '@/shared/theme/navigation-theme';
 
 import { useSessionUserId } from '../hooks/useSessionUserId';
 
@@ -12,7 +12,6 @@ void preventAutoHideAsync();
 /** Allows the signed-in routes or the sign-in routes, according to the session. */
 export function SessionNavigator(): ReactNode {
   const userId = useSessionUserId();
-  const screenOptions = useStackOptions();
   const isRestoring = userId === undefined;
   useEffect(() => {
     if (!isRestoring) hideSplashScreen();
@@ -21,7 +20,7 @@ export function SessionNavigator(): ReactNode {
   if (isRestoring) return null;
   return (
     <UserIdContext value={userId}>
-      <Stack screenOptions={screenOptions}>
+      <Stack screenOptions={STACK_OPTIONS}>
         <Stack.Protected guard={userId !== null}>
           <Stack.Screen name="(app)" />
         </Stack.Protected>

@@ -47,6 +47,7 @@ export function SignInScreen(): ReactNode {
         control={control}
         name="email"
         enterKeyHint="next"
+        submitBehavior="submit"
         onSubmitEditing={() => setFocus('password')}
       />
       <View>

@@ -2,7 +2,7 @@ import { without } from 'es-toolkit';
 import { type ReactNode, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InstrumentPickerSheet, useInstruments } from '@/features/instruments';
 import { ActionButton, AppText, Panel, ToggleChip } from '@/shared/components';
@@ -28,7 +28,6 @@ export function InstrumentsPanel(): ReactNode {
   const hiddenCount = selectedIds.length - MAX_VISIBLE_CHIPS;
 
   function openPicker(): void {
-    Keyboard.dismiss();
     setIsPickerOpen(true);
   }
 

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit';
 import { type ReactNode, type Ref, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, type ScrollView, View } from 'react-native';
+import { type ScrollView, View } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 
 import { ActionButton, AppText, showToast } from '@/shared/components';
@@ -89,7 +89,6 @@ export function ConditionGroupEditor({
   const [deletion, setDeletion] = useState<{ before: GroupDraft; after: GroupDraft }>();
 
   function openRow(baseDraft: GroupDraft, path: ItemPath, initialText = ''): void {
-    Keyboard.dismiss();
     setRowEdit({ key: (rowEdit?.key ?? 0) + 1, baseDraft, path, initialText, isOpen: true });
   }
 
@@ -124,7 +123,6 @@ export function ConditionGroupEditor({
     setText: (path, text) => onChange(setRowText(value, path, text, parseOptions)),
     replaceGroup: (path, group) => onChange(replaceItem(value, path, group)),
     openMenu: (path, item) => {
-      Keyboard.dismiss();
       setMenu({
         path,
         title: isGroupDraft(item) ? t('editor.group') : item.text.slice(0, MAX_CONDITION_LENGTH),

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { RelinkBanner } from '@/features/broker';
 import { FeedLabel } from '@/features/instruments';
@@ -22,11 +22,13 @@ export function OrderBookScreen(): ReactNode {
           loadedOrders.length > 0 ? (
             <OrderList orders={loadedOrders} />
           ) : (
-            <MessageView
-              icon="book-open-outline"
-              title={t('book.emptyTitle')}
-              message={t('book.emptyMessage')}
-            />
+            <ScrollView contentContainerClassName="grow">
+              <MessageView
+                icon="book-open-outline"
+                title={t('book.emptyTitle')}
+                message={t('book.emptyMessage')}
+              />
+            </ScrollView>
           )
         }
       </RemoteView>

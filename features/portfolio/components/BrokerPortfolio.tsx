@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { RelinkBanner, useBrokerLink } from '@/features/broker';
 import { ActionButton, MessageView } from '@/shared/components';
@@ -17,12 +18,18 @@ export function BrokerPortfolio({ tab }: { tab: 'positions' | 'holdings' }): Rea
 
   if (state === 'none' && !isLoading) {
     return (
-      <MessageView icon="link-variant" title={t('unlinked.title')} message={t('unlinked.message')}>
-        <ActionButton
-          label={t('common:actions.linkBroker')}
-          onPress={() => router.push('/link-broker')}
-        />
-      </MessageView>
+      <ScrollView contentContainerClassName="grow">
+        <MessageView
+          icon="link-variant"
+          title={t('unlinked.title')}
+          message={t('unlinked.message')}
+        >
+          <ActionButton
+            label={t('common:actions.linkBroker')}
+            onPress={() => router.push('/link-broker')}
+          />
+        </MessageView>
+      </ScrollView>
     );
   }
   const canShowRows = state !== 'expired' || view.rows.data !== undefined;

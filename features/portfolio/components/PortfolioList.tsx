@@ -1,6 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
 
 import { ErrorNotice, MessageView, RemoteView } from '@/shared/components';
 
@@ -31,11 +32,13 @@ export function PortfolioList({
               renderItem={({ item }) => <PortfolioRowCard row={item} view={view} />}
             />
           ) : (
-            <MessageView
-              icon="briefcase-outline"
-              title={t(`empty.${tab}.title`)}
-              message={t(`empty.${tab}.message`)}
-            />
+            <ScrollView contentContainerClassName="grow">
+              <MessageView
+                icon="briefcase-outline"
+                title={t(`empty.${tab}.title`)}
+                message={t(`empty.${tab}.message`)}
+              />
+            </ScrollView>
           )}
         </>
       )}

@@ -27,6 +27,7 @@ export function FilledInput({
   ...props
 }: FilledInputProps): ReactNode {
   const palette = usePalette();
+  const hasNumberPad = props.inputMode === 'decimal' || props.inputMode === 'numeric';
   return (
     <View>
       <TextInput
@@ -36,6 +37,8 @@ export function FilledInput({
         outlineColor="transparent"
         placeholderTextColor={palette.muted}
         keyboardAppearance={useThemeName()}
+        // An iOS number pad has no key that closes it. This adds a Done button above it.
+        enterKeyHint={hasNumberPad ? 'done' : undefined}
         outlineStyle={{ borderRadius: tokens.radii.control }}
         style={{ backgroundColor: palette.field }}
         contentStyle={{

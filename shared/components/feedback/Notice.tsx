@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
 
 import { mergeClasses } from '../../utils/merge-classes';
 import { ActionButton } from '../controls/ActionButton';
@@ -29,6 +29,12 @@ interface NoticeProps {
 /** An inline banner. */
 export function Notice({ kind = 'info', title, message, action }: NoticeProps): ReactNode {
   const { tone, icon } = APPEARANCE_BY_KIND[kind];
+  // iOS has no live regions.
+  useEffect(() => {
+    if (kind === 'error' && Platform.OS === 'ios')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [kind, message]);
+
   return (
     <View
       role={kind === 'error' ? 'alert' : undefined}

@@ -1,7 +1,20 @@
 import { useIsFocused } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  createContext,
+  type PropsWithChildren,
+  type ReactNode,
+  useContext,
+  useEffect,
+} from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +25,8 @@ import { IconAction } from '../controls/IconAction';
 import { AppText } from '../display/AppText';
 
 const ANIMATION_MS = 200;
+
+const IsInsideSheetContext = createContext(false);
 
 const styles = StyleSheet.create({
   modal: { margin: 0 },
@@ -47,10 +62,21 @@ export function BottomSheet({
   // A modal would otherwise stay above a screen that is pushed from inside it.
   const isScreenFocused = useIsFocused();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_MS;
+
+  // On iOS, dismissing a modal that presents another one leaves it on screen. So when the screen
+  // loses focus, as on a tapped notification, a nested sheet is removed before its parent closes.
+  const isParentClosing = useContext(IsInsideSheetContext) && !isScreenFocused;
+  useEffect(() => {
+    if (isParentClosing && isOpen) onClose();
+  }, [isParentClosing, isOpen, onClose]);
+  if (isParentClosing) return null;
+
+  const content = <IsInsideSheetContext value>{children}</IsInsideSheetContext>;
   return (
     <Modal
       isVisible={isOpen && isScreenFocused}
       aria-label={title}
+      onModalWillShow={() => Keyboard.dismiss()}
       onModalShow={() => onOpened?.()}
       onBackButtonPress={onClose}
       customBackdrop={
@@ -70,6 +96,7 @@ export function BottomSheet({
         style={[styles.container, { paddingTop: insets.top + 24 }]}
       >
         <ThemeScope
+          onAccessibilityEscape={onClose}
           className={mergeClasses(
             'w-full max-w-2xl shrink self-center rounded-t-sheet bg-card',
             !isScrollable && 'flex-1',
@@ -88,10 +115,10 @@ export function BottomSheet({
               keyboardShouldPersistTaps="handled"
               contentContainerClassName="gap-4 px-4 pb-4"
             >
-              {children}
+              {content}
             </ScrollView>
           ) : (
-            <View className="flex-1 gap-3 px-4">{children}</View>
+            <View className="flex-1 gap-3 px-4">{content}</View>
           )}
           {footer ? <View className="gap-2 px-4 py-3">{footer}</View> : null}
           <View style={{ height: insets.bottom }} />

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { ActionButton, BottomSheet } from '@/shared/components';
 import type { Operand } from '@candlewright/core/conditions';
@@ -34,7 +34,6 @@ export function OperandSelect({
   const [isOpen, setIsOpen] = useState(false);
 
   function openList(): void {
-    Keyboard.dismiss();
     setIsOpen(true);
   }
 

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { View } from 'react-native';
 
 import { InstrumentPickerSheet, useBaskets } from '@/features/instruments';
 import { AppText, ChoiceBar, ListRow, Panel } from '@/shared/components';
@@ -43,7 +43,6 @@ export function UniversePanel({ value, onChange, error }: UniversePanelProps): R
   }
 
   function openSheet(): void {
-    Keyboard.dismiss();
     setIsSheetOpen(true);
   }
 

@@ -86,7 +86,7 @@ export function MatchCard({
           accessibilityLabel={t('match.technicals', { symbol })}
           onPress={() =>
             router.push({
-              pathname: '/technicals',
+              pathname: '/instrument',
               params: { instrument: instrumentId, timeframe },
             })
           }
