@@ -15,10 +15,10 @@ import { DAY_MS } from '@candlewright/core/market';
 import { COLLECTIONS } from '@candlewright/core/storage';
 
 import { loadCalendars, openFeed } from '../market-data';
-import { requireCurrentPlan } from '../plans';
+import { commitWithinLimit, requireCurrentPlan, requireFreeSlot } from '../plans';
 import { readOwnedDocument, type ServerContext, updateAtomically } from '../platform';
 
-import { commitWithinLimit, requireFreeSlot } from './deployment-limit';
+import { createSlotRequest } from './deployment-limit';
 import { createEndFields, getDeploymentReference } from './deployment-store';
 import { requireFeedCapacity } from './feed-capacity';
 import { createMarketDirectory, isAnyMarketOpen } from './market-directory';
@@ -71,7 +71,8 @@ export async function resumeDeployment(
   const { db, clock } = context;
   const reference = getDeploymentReference(db, deploymentId);
   const { rules, history } = await readOwnedDocument(reference, deploymentSchema, userId);
-  await requireFreeSlot(context, userId, deploymentId);
+  const slotRequest = createSlotRequest(context, userId, deploymentId);
+  await requireFreeSlot(context, slotRequest);
   const [feed, calendars] = await Promise.all([openFeed(context, userId), loadCalendars(db)]);
   await requireFeedCapacity(db, feed, { rules, history });
   const directory = createMarketDirectory(
@@ -80,7 +81,7 @@ export async function resumeDeployment(
     rules.dynamicContracts,
   );
 
-  await commitWithinLimit(context, userId, deploymentId, async (batch) => {
+  await commitWithinLimit(context, slotRequest, async (batch) => {
     const snapshot = await reference.get();
     const deployment = deploymentSchema.parse(snapshot.data());
     if (isRunning(deployment.state)) return;

@@ -14,6 +14,7 @@ import type { DocumentReference } from 'firebase-admin/firestore';
 
 import { listNamedInstrumentIds, planCandleRequests, readStrategy } from '../backtests';
 import { loadCalendars, openFeed } from '../market-data';
+import { commitWithinLimit, requireFreeSlot } from '../plans';
 import { enforceUserRateLimit, type ServerContext } from '../platform';
 
 import { stopDeployments } from './change-deployment';
@@ -23,7 +24,7 @@ import {
   requireLotFits,
   requireTradable,
 } from './deploy-checks';
-import { commitWithinLimit, requireFreeSlot } from './deployment-limit';
+import { createSlotRequest } from './deployment-limit';
 import { getDeploymentReference, serializeDeployment } from './deployment-store';
 import { requireFeedCapacity } from './feed-capacity';
 import { createMarketDirectory, isAnyMarketOpen, type MarketDirectory } from './market-directory';
@@ -131,10 +132,11 @@ export async function deployStrategy(
   if (await isAlreadyDeployed(reference, userId)) return;
   await enforceUserRateLimit(context, userId, DEPLOY_RATE_LIMIT);
   // Checked again in the commit. Here it spares the broker's requests.
-  await requireFreeSlot(context, userId, deploymentId);
+  const slotRequest = createSlotRequest(context, userId, deploymentId);
+  await requireFreeSlot(context, slotRequest);
 
   const deployment = await buildDeployment(context, userId, request);
-  await commitWithinLimit(context, userId, deploymentId, async (batch) => {
+  await commitWithinLimit(context, slotRequest, async (batch) => {
     if (!(await isAlreadyDeployed(reference, userId)))
       batch.create(reference, serializeDeployment(deployment));
   });

@@ -1,2 +1,3 @@
+export * from './concurrency-limits';
 export * from './plan-access';
 export * from './usage-counters';

@@ -12,3 +12,21 @@ export async function readOwnedDocument<Data extends { userId: string }>(
   if (data?.userId !== userId) throw new CallError('notFound', 'This no longer exists.');
   return schema.parse(data);
 }
+
+/** Reads the user's own or a catalogue entry. Clients write these, so all of it is validated. */
+export async function readOwnedOrCatalogueDocument<Data>(
+  reference: DocumentReference,
+  schema: z.ZodType<Data>,
+  userId: string,
+  kind: 'strategy' | 'scanner',
+): Promise<Data> {
+  const data = (await reference.get()).data();
+  if (data?.ownerId !== userId && data?.isCatalogue !== true) {
+    throw new CallError('notFound', `This ${kind} no longer exists.`);
+  }
+  const result = schema.safeParse(data);
+  if (!result.success) {
+    throw new CallError('invalid', `Edit this ${kind} first: ${result.error.issues[0].message}`);
+  }
+  return result.data;
+}

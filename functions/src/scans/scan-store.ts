@@ -16,7 +16,7 @@ import {
 } from 'firebase-admin/firestore';
 
 import { readBasket } from '../market-data';
-import { hashDocumentId } from '../platform';
+import { hashDocumentId, readOwnedOrCatalogueDocument } from '../platform';
 
 const SCAN_TTL_MS = 30 * DAY_MS;
 
@@ -40,21 +40,9 @@ export function queryScans(db: Firestore, userId: string, scannerId: string): Qu
     .where('scannerId', '==', scannerId);
 }
 
-/** Reads the user's own or a catalogue scanner. Clients write these, so all of it is validated. */
-export async function readScanner(
-  db: Firestore,
-  userId: string,
-  scannerId: string,
-): Promise<Scanner> {
-  const data = (await db.collection(COLLECTIONS.scanners).doc(scannerId).get()).data();
-  if (data?.ownerId !== userId && data?.isCatalogue !== true) {
-    throw new CallError('notFound', 'This scanner no longer exists.');
-  }
-  const result = scannerSchema.safeParse(data);
-  if (!result.success) {
-    throw new CallError('invalid', `Edit this scanner first: ${result.error.issues[0].message}`);
-  }
-  return result.data;
+export function readScanner(db: Firestore, userId: string, scannerId: string): Promise<Scanner> {
+  const reference = db.collection(COLLECTIONS.scanners).doc(scannerId);
+  return readOwnedOrCatalogueDocument(reference, scannerSchema, userId, 'scanner');
 }
 
 export async function resolveUniverse(

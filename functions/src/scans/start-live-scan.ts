@@ -1,5 +1,4 @@
-import { CallError, type CallRequest } from '@candlewright/core/calls';
-import { PLAN_LIMITS } from '@candlewright/core/plans';
+import type { CallRequest } from '@candlewright/core/calls';
 import {
   getLiveScanSchedule,
   getNextRunTime,
@@ -8,34 +7,25 @@ import {
   type startLiveScanCall,
 } from '@candlewright/core/scanners';
 import { COLLECTIONS } from '@candlewright/core/storage';
-import { FieldValue } from 'firebase-admin/firestore';
 
 import { loadCalendars, openFeed } from '../market-data';
-import { requireCurrentPlan } from '../plans';
-import { type ServerContext, updateAtomically } from '../platform';
+import { commitWithinLimit, requireCurrentPlan, type SlotRequest } from '../plans';
+import type { ServerContext } from '../platform';
 
 import { getLiveScanReference, readScanner, resolveUniverse } from './scan-store';
 import { requireSustainableRate } from './sustainable-rate';
 
-/** Throws `subscribe` unless the plan allows `scannerId` to be live beside the user's others. */
-async function requireFreeSlot(
-  context: ServerContext,
-  userId: string,
-  scannerId: string,
-): Promise<void> {
-  const [plan, { docs }] = await Promise.all([
-    requireCurrentPlan(context, userId),
-    context.db
+function createSlotRequest({ db }: ServerContext, userId: string, scannerId: string): SlotRequest {
+  async function countUsedSlots(): Promise<number> {
+    const { docs } = await db
       .collection(COLLECTIONS.liveScans)
       .where('userId', '==', userId)
       .where('state', '==', 'live')
       .select('scannerId')
-      .get(),
-  ]);
-  const limit = PLAN_LIMITS[plan].liveScanners;
-  if (docs.filter((snapshot) => snapshot.get('scannerId') !== scannerId).length < limit) return;
-  const advice = plan === 'trial' ? 'Subscribe to run more, or stop one.' : 'Stop one first.';
-  throw new CallError('subscribe', `Your plan runs ${limit} live scanners at once. ${advice}`);
+      .get();
+    return docs.filter((snapshot) => snapshot.get('scannerId') !== scannerId).length;
+  }
+  return { userId, limitName: 'liveScanners', countUsedSlots };
 }
 
 export async function startLiveScan(
@@ -71,12 +61,8 @@ export async function startLiveScan(
     lastChange: null,
     error: null,
   };
-  // The commit also changes the user's document, so that simultaneous requests count again in turn.
-  await updateAtomically(db.collection(COLLECTIONS.users).doc(userId), async (_user, batch) => {
-    const [snapshot] = await Promise.all([
-      reference.get(),
-      requireFreeSlot(context, userId, scannerId),
-    ]);
+  await commitWithinLimit(context, createSlotRequest(context, userId, scannerId), async (batch) => {
+    const snapshot = await reference.get();
     const current = liveScanSchema.optional().parse(snapshot.data());
     if (current?.state === 'live') {
       const nextRunAt =
@@ -87,6 +73,5 @@ export async function startLiveScan(
     } else {
       batch.set(reference, newLiveScan);
     }
-    return { fields: { liveScanRevision: FieldValue.increment(1) }, result: undefined };
   });
 }
