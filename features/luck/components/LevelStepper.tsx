@@ -61,7 +61,7 @@ export function LevelStepper({
         onAccessibilityAction={({ nativeEvent }) =>
           nativeEvent.actionName === 'increment' ? increase() : decrease()
         }
-        className="min-w-14 items-center"
+        className="min-w-16 items-center"
       >
         <AppText variant="strong" isNumeric>
           {formatLevel(levelPct)}

@@ -89,9 +89,9 @@ export function createBaseline(scenario: Scenario) {
   });
 }
 
-export function checkScenario(scenario: Scenario, onProgress = async (_fraction: number) => {}) {
+export function checkScenario(scenario: Scenario) {
   return computeLuckResult(createBaseline(scenario), {
     loadMarket: async (asOf) => buildInput({ ...scenario, asOf }).market,
-    onProgress,
+    onProgress: async () => {},
   });
 }

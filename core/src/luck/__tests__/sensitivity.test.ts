@@ -1,20 +1,29 @@
-import { uniq } from 'es-toolkit';
+import { range, uniq } from 'es-toolkit';
 import fc from 'fast-check';
 
-import { BASELINE_CELL, getCellIndex, getCellLevels, GRID_CELLS, type Sensitivity } from '..';
+import {
+  BASELINE_CELL,
+  computeLuckResult,
+  getCellIndex,
+  getCellLevels,
+  GRID_CELLS,
+  type Sensitivity,
+} from '..';
 import { parseExchangeDate } from '../../market';
 import { computeReport } from '../../metrics/__tests__/compute-report';
 import {
   buildInput,
+  createDays,
   createFlatBar,
   createMinutes,
   createMinuteScenario,
   ENTRY,
   type Scenario,
+  STOCK,
 } from '../../simulation/__tests__/scenario';
 import { strategyRulesSchema } from '../../strategies';
 
-import { checkScenario, createWalkScenario, generateWalk } from './luck-scenario';
+import { checkScenario, createBaseline, createWalkScenario, generateWalk } from './luck-scenario';
 
 const SCENARIO = createWalkScenario([1, 2].map((seed) => generateWalk({ seed }).slice(0, 100)));
 
@@ -90,10 +99,10 @@ describe('the map of 100 weekdays from 6 January 2025', () => {
     sensitivity = (await checkScenario(SCENARIO)).sensitivity!;
   });
 
-  function runOrdinaryBacktest({ rules, ...range }: Partial<Scenario>) {
+  function runOrdinaryBacktest({ rules, ...period }: Partial<Scenario>) {
     const { summary, trades } = computeReport({
       ...SCENARIO,
-      ...range,
+      ...period,
       rules: { ...SCENARIO.rules, ...rules },
     });
     expect(trades.length).toBeGreaterThan(0);
@@ -130,4 +139,31 @@ describe('the map of 100 weekdays from 6 January 2025', () => {
 test('a backtest of a single day has no map', async () => {
   const minutes = createMinutes([createFlatBar(100, ENTRY), createFlatBar(101)]);
   expect((await checkScenario(createMinuteScenario(minutes))).sensitivity).toBeNull();
+});
+
+test('a 1D trailing stop is followed in sample on minutes older than those the backtest used', async () => {
+  const days = createDays(range(300).map((index) => createFlatBar(100, index === 0 ? ENTRY : 0)));
+  const minutes = createMinutes([createFlatBar(103), [103, 103, 100, 100]], '2025-01-07 10:00');
+  const scenario = { rules: { trailingSlPct: 1 }, asOf: parseExchangeDate('2026-02-28') };
+  const createMinuteHistory = (asOf: number) => ({
+    ...scenario,
+    asOf,
+    candles: { [STOCK]: { '1D': days, '1m': minutes } },
+  });
+
+  const { sensitivity } = await computeLuckResult(
+    createBaseline({ ...scenario, candles: { [STOCK]: { '1D': days } } }),
+    {
+      loadMarket: async (endTime) => buildInput(createMinuteHistory(endTime)).market,
+      onProgress: async () => {},
+    },
+  );
+
+  const expected = computeReport(
+    createMinuteHistory(parseExchangeDate(sensitivity!.outOfSample.from)),
+  );
+  expect(expected.trades).toMatchObject([{ exitReason: 'trailing' }]);
+  expect(sensitivity!.inSample.outcomes[getCellIndex(BASELINE_CELL)]?.returnPct).toBe(
+    expected.summary.net.returnPct,
+  );
 });

@@ -59,20 +59,17 @@ interface CellOutlineProps {
 }
 
 function CellOutline({ layout, cell, color, padding }: CellOutlineProps): ReactNode {
+  const palette = usePalette();
   const { x, y } = getCellCentre(layout, cell);
   const width = layout.cellWidth + 2 * padding;
   const height = layout.cellHeight + 2 * padding;
+  const bounds = { x: x - width / 2, y: y - height / 2, width, height, rx: 2 + padding };
+  // The wider stroke sets the outline apart from cells of any colour.
   return (
-    <Rect
-      x={x - width / 2}
-      y={y - height / 2}
-      width={width}
-      height={height}
-      rx={2 + padding}
-      fill="none"
-      stroke={color}
-      strokeWidth={2}
-    />
+    <>
+      <Rect {...bounds} fill="none" stroke={palette.card} strokeWidth={5} />
+      <Rect {...bounds} fill="none" stroke={color} strokeWidth={2} />
+    </>
   );
 }
 

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { G, Rect } from 'react-native-svg';
 
 import { findExtent } from '@/shared/charts/value-axis';
-import { ValueRow } from '@/shared/components';
+import { AppText } from '@/shared/components';
 import { usePalette } from '@/shared/theme/usePalette';
 import type { Percentiles } from '@candlewright/core/luck';
 
@@ -32,7 +32,12 @@ export function RangeChart({
   const value = formatValue(observedValue);
   return (
     <View className="gap-2">
-      <ValueRow label={label} value={t('resampling.range', bounds)} />
+      <View className="flex-row flex-wrap justify-between gap-x-4">
+        <AppText tone="muted">{label}</AppText>
+        <AppText variant="strong" isNumeric>
+          {t('resampling.range', bounds)}
+        </AppText>
+      </View>
       <MarkedChart
         summary={t('resampling.chart', { ...bounds, label, median: formatValue(p50), value })}
         extent={findExtent([0, p5, p95])}
