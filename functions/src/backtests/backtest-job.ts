@@ -15,7 +15,7 @@ import type { ServerContext } from '../platform';
 
 import { generateResultParts } from './generate-result-parts';
 import { type LoadedMarket, loadSimulationMarket } from './load-simulation-market';
-import { getLatestBacktestReference, storeResultParts } from './result-store';
+import { getLatestBacktestReference, storeFullBatches } from './result-store';
 
 /** A broker outage that leaves nothing to test fails the run, so that it is not counted. */
 function throwIfFeedIsDown({ failures }: LoadedMarket, instrumentCount: number): void {
@@ -62,7 +62,8 @@ async function executeBacktest(
     slippagePct,
     brokerId,
   });
-  await storeResultParts(run, userId, generateResultParts(rules, market, report));
+  const parts = generateResultParts(rules, market, report);
+  const addRemainingParts = await storeFullBatches(run, userId, parts);
 
   const outcome: BacktestOutcome = {
     summary: report.summary,
@@ -81,8 +82,10 @@ async function executeBacktest(
   };
   return {
     fields: outcome,
-    addWrites: (batch) =>
-      batch.set(getLatestBacktestReference(context.db, userId, strategyId), latest),
+    addWrites(batch) {
+      addRemainingParts(batch);
+      batch.set(getLatestBacktestReference(context.db, userId, strategyId), latest);
+    },
   };
 }
 

@@ -6,10 +6,10 @@ import type { JobProgress } from '@candlewright/core/jobs';
 import { type InstrumentId, MINUTE_MS, parseInstrumentId } from '@candlewright/core/market';
 import type { SimulationMarket } from '@candlewright/core/simulation';
 import type { StrategyRules } from '@candlewright/core/strategies';
-import { compact, countBy, groupBy, uniq } from 'es-toolkit';
+import { compact, groupBy, uniq } from 'es-toolkit';
 import pMap from 'p-map';
 
-import { type CandleRequest, type CandleResult, type Feed, loadCalendars } from '../market-data';
+import { createProgressListener, type Feed, loadCalendars } from '../market-data';
 import type { ServerContext } from '../platform';
 
 import { buildInstrumentHistory } from './instrument-history';
@@ -17,7 +17,7 @@ import { planCandleRequests, type SimulationSpan } from './plan-candle-requests'
 
 interface MarketLoadOptions {
   signal?: AbortSignal;
-  /** Counts instruments, including those that only conditions name. */
+  /** Counts the strategy's instruments. */
   reportProgress?: (progress: JobProgress) => void;
 }
 
@@ -26,21 +26,6 @@ export interface LoadedMarket {
   market: SimulationMarket;
   /** Why each instrument that `market` has no contract for could not be loaded. */
   failures: ReadonlyMap<InstrumentId, CallError>;
-}
-
-function createProgressListener(
-  requests: readonly CandleRequest[],
-  reportProgress: (progress: JobProgress) => void,
-): (result: CandleResult) => void {
-  const pendingCounts = countBy(requests, ({ instrumentId }) => instrumentId);
-  const totalCount = Object.keys(pendingCounts).length;
-  let completedCount = 0;
-  return ({ request }) => {
-    pendingCounts[request.instrumentId] -= 1;
-    if (pendingCounts[request.instrumentId] > 0) return;
-    completedCount += 1;
-    reportProgress({ completedCount, totalCount });
-  };
 }
 
 /** Returns the instruments that conditions name, such as an index. */
@@ -82,7 +67,8 @@ export async function loadSimulationMarket(
     // Measured from `endTime`, so that a resumed or repeated load fetches nothing again.
     maxAgeMs: clock.now() - span.endTime + MINUTE_MS,
     signal,
-    onProgress: reportProgress && createProgressListener(requests, reportProgress),
+    onProgress:
+      reportProgress && createProgressListener(requests, span.rules.instruments, reportProgress),
   });
   signal?.throwIfAborted();
 

@@ -1,6 +1,6 @@
 import type { ResultPart } from '@candlewright/core/backtests';
 import { COLLECTIONS } from '@candlewright/core/storage';
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, WriteBatch } from 'firebase-admin/firestore';
 import pMap from 'p-map';
 
 import type { JobRun } from '../jobs';
@@ -11,39 +11,35 @@ import type { SerializedPart } from './generate-result-parts';
 const MAX_BATCH_BYTES = 3_000_000;
 const DELETIONS_IN_FLIGHT = 8;
 
-function* groupIntoBatches(parts: Iterable<SerializedPart>): Generator<SerializedPart[]> {
-  let batch: SerializedPart[] = [];
-  let byteCount = 0;
-  for (const part of parts) {
-    if (byteCount + part.json.length > MAX_BATCH_BYTES) {
-      yield batch;
-      batch = [];
-      byteCount = 0;
-    }
-    batch.push(part);
-    byteCount += part.json.length;
-  }
-  yield batch;
-}
-
-export async function storeResultParts(
+/**
+ * Commits each full batch of `parts`, and returns a function that adds the rest to the job's final
+ * commit. Most results fit in that one commit.
+ */
+export async function storeFullBatches(
   run: JobRun,
   userId: string,
   parts: Iterable<SerializedPart>,
-): Promise<void> {
+): Promise<(batch: WriteBatch) => void> {
   const { firestore, path: backtestPath } = run.reference;
-  for (const batchParts of groupIntoBatches(parts)) {
-    await run.commit({
-      addWrites(batch) {
-        for (const { path, json } of batchParts) {
-          batch.set(firestore.doc(`${backtestPath}/${path}`), {
-            userId,
-            json,
-          } satisfies ResultPart);
-        }
-      },
-    });
+  let pendingParts: SerializedPart[] = [];
+  let pendingByteCount = 0;
+
+  function addPendingParts(batch: WriteBatch): void {
+    for (const { path, json } of pendingParts) {
+      batch.set(firestore.doc(`${backtestPath}/${path}`), { userId, json } satisfies ResultPart);
+    }
   }
+
+  for (const part of parts) {
+    if (pendingByteCount + part.json.length > MAX_BATCH_BYTES) {
+      await run.commit({ addWrites: addPendingParts });
+      pendingParts = [];
+      pendingByteCount = 0;
+    }
+    pendingParts.push(part);
+    pendingByteCount += part.json.length;
+  }
+  return addPendingParts;
 }
 
 export function getLatestBacktestReference(

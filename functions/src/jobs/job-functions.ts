@@ -36,9 +36,7 @@ export function createJobFunctions(
   async function handleTrigger(definition: JobDefinition, jobId: string): Promise<void> {
     await processJob(context, definition, jobId);
     const peakMemoryMiB = Math.round(process.resourceUsage().maxRSS / 1024);
-    logger.info(
-      `Processed ${definition.collection}/${jobId}; instance peak memory ${peakMemoryMiB} MiB`,
-    );
+    logger.info('Job processed', { collection: definition.collection, jobId, peakMemoryMiB });
   }
 
   const triggerEntries = definitions.map((definition) => [

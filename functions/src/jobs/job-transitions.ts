@@ -4,7 +4,7 @@ import { DAY_MS } from '@candlewright/core/market';
 import { type DocumentData, type DocumentReference, Timestamp } from 'firebase-admin/firestore';
 
 import { createCountedJob, refundCountedJob } from '../plans';
-import { type ServerContext, updateAtomically } from '../platform';
+import { enforceUserRateLimit, type ServerContext, updateAtomically } from '../platform';
 
 import type { JobDefinition, JobUpdate } from './job-definition';
 
@@ -30,11 +30,13 @@ interface NewJob {
 }
 
 /** Counts and queues a job, or throws `subscribe`. A repeated `id` changes nothing. */
-export function enqueueJob(
+export async function enqueueJob(
   context: ServerContext,
   definition: Pick<JobDefinition, 'collection' | 'counter'>,
   { id, userId, totalCount, fields }: NewJob,
 ): Promise<{ isNew: boolean }> {
+  // A failed job is refunded, so the daily count alone does not bound broker requests.
+  await enforceUserRateLimit(context, userId, { name: 'enqueueJob', callsPerMinute: 60 });
   const now = context.clock.now();
   const job: Job = {
     id,

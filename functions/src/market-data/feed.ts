@@ -25,6 +25,7 @@ import { loadInstrumentMaster } from './instrument-master-store';
 import { loadCandleResults } from './load-candle-results';
 import { loadQuotes, type QuoteBatch } from './load-quotes';
 import { appendQuotedBar, getLastSettledDate } from './quoted-day-candles';
+import { openSettledDayCache } from './settled-day-cache';
 
 /** Long enough to hold a trading day across any run of holidays. */
 const SPLIT_CHECK_DAYS = 10;
@@ -132,20 +133,44 @@ export class Feed {
     options?: BrokerRequestOptions,
   ): Promise<Map<InstrumentId, Split[]>> {
     const from = addExchangeDays(getLastSettledDate(this.context.clock.now()), -SPLIT_CHECK_DAYS);
-    await this.loadSettledDays(instrumentIds, from, options);
+    await this.loadCandleBatch(this.listSettledDayRequests(instrumentIds, from), options);
     return this.readSplits(instrumentIds);
   }
 
-  private loadSettledDays(
+  private listSettledDayRequests(
     instrumentIds: readonly InstrumentId[],
     from: ExchangeDate,
-    options?: CandleBatchOptions,
-  ): Promise<CandleResult[]> {
+  ): CandleRequest[] {
     const to = getLastSettledDate(this.context.clock.now());
-    return this.loadCandleBatch(
-      instrumentIds.map((instrumentId) => ({ instrumentId, timeframe: '1D', from, to })),
-      options,
-    );
+    return instrumentIds.map((instrumentId) => ({ instrumentId, timeframe: '1D', from, to }));
+  }
+
+  private async loadSettledDays(
+    instrumentIds: readonly InstrumentId[],
+    from: ExchangeDate,
+    { onProgress, ...options }: CandleBatchOptions,
+  ): Promise<CandleResult[]> {
+    const cache = await openSettledDayCache(this.context.db);
+    const requests = this.listSettledDayRequests(instrumentIds, from);
+    const results = new Map<CandleRequest, CandleResult>();
+    function recordResult(result: CandleResult): void {
+      results.set(result.request, result);
+      onProgress?.(result, results.size);
+    }
+
+    for (const request of requests) {
+      const cached = cache.findCandles(request, this.source);
+      if (cached) recordResult(cached);
+    }
+    const uncachedRequests = requests.filter((request) => !results.has(request));
+    const newResults = await this.loadCandleBatch(uncachedRequests, {
+      ...options,
+      onProgress: recordResult,
+    });
+    for (const result of newResults) {
+      if (result.status === 'loaded') cache.storeCandles(result);
+    }
+    return requests.flatMap((request) => results.get(request) ?? []);
   }
 
   private async runWithFailover<Result>(

@@ -12,4 +12,5 @@ export { loadInstrumentMaster } from './instrument-master-store';
 export type { QuoteBatch } from './load-quotes';
 export { createMarketDataFunctions } from './market-data-functions';
 export { getStockIsinsReference, loadCalendars, readBasket } from './operator-data';
+export { createProgressListener } from './progress-listener';
 export { getLastSettledDate } from './quoted-day-candles';

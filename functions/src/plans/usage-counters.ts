@@ -42,19 +42,22 @@ export async function createCountedJob(
 ): Promise<{ isNew: boolean }> {
   const { userId } = job;
   const day = toExchangeDate(job.createdAt);
-  const plan = await requireCurrentPlan(context, userId);
-  const limit = PLAN_LIMITS[plan][counter];
 
   const isNew = await updateAtomically(
     getUsageReference(context.db, userId, day),
     async (current, batch) => {
-      const existingJob = (await jobReference.get()).data();
+      const [plan, jobSnapshot] = await Promise.all([
+        requireCurrentPlan(context, userId),
+        jobReference.get(),
+      ]);
+      const existingJob = jobSnapshot.data();
       if (existingJob?.userId === userId) return { result: false };
       if (existingJob) throw new CallError('notFound', 'This no longer exists.');
 
       const usage: Usage = current
         ? usageSchema.parse(current)
         : { userId, day, backtests: 0, scans: 0 };
+      const limit = PLAN_LIMITS[plan][counter];
       if (usage[counter] >= limit) {
         const advice =
           plan === 'trial' ? 'Subscribe to run more.' : 'The count resets at midnight.';

@@ -10,16 +10,11 @@ import {
 } from '@candlewright/core/scanners';
 
 import type { JobRun } from '../jobs';
-import { loadCalendars, openFeed } from '../market-data';
+import { createProgressListener, loadCalendars, openFeed } from '../market-data';
 import type { ServerContext } from '../platform';
 
 import { checkInstruments } from './check-instruments';
-import {
-  type CandleLoad,
-  createProgressListener,
-  loadDayCandles,
-  loadIntradayCandles,
-} from './load-scan-candles';
+import { type CandleLoad, loadDayCandles, loadIntradayCandles } from './load-scan-candles';
 import { resolveUniverse } from './scan-store';
 import { requireSustainableRate } from './sustainable-rate';
 

@@ -4,13 +4,8 @@ import {
   type EvaluationContext,
   getHistoryStart,
 } from '@candlewright/core/evaluation';
-import type { JobProgress } from '@candlewright/core/jobs';
-import {
-  type InstrumentId,
-  type IntradayTimeframe,
-  toExchangeDate,
-} from '@candlewright/core/market';
-import { countBy, uniq } from 'es-toolkit';
+import { type IntradayTimeframe, toExchangeDate } from '@candlewright/core/market';
+import { uniq } from 'es-toolkit';
 
 import {
   type CandleBatchOptions,
@@ -75,20 +70,4 @@ export async function loadIntradayCandles(
   }));
   const results = await feed.loadCandleBatch(requests, { ...options, maxAgeMs: asOf - closeTime });
   return { results, asOf };
-}
-
-/** Counts an instrument of `instrumentIds` as completed once all of its time frames have loaded. */
-export function createProgressListener(
-  requirements: readonly DataRequirement[],
-  instrumentIds: readonly InstrumentId[],
-  reportProgress: (progress: JobProgress) => void,
-): (result: CandleResult) => void {
-  const pendingCounts = countBy(requirements, ({ instrumentId }) => instrumentId);
-  const pendingIds = new Set(instrumentIds);
-  const totalCount = instrumentIds.length;
-  return ({ request: { instrumentId } }) => {
-    pendingCounts[instrumentId] -= 1;
-    if (pendingCounts[instrumentId] === 0) pendingIds.delete(instrumentId);
-    reportProgress({ completedCount: totalCount - pendingIds.size, totalCount });
-  };
 }

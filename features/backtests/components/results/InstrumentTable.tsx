@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -59,6 +59,8 @@ interface InstrumentTableProps {
 export function InstrumentTable({ backtest, onOpenInstrument }: InstrumentTableProps): ReactNode {
   const { t } = useTranslation('backtests');
   const [sort, setSort] = useState<ResultSort>({ column: 'pnl', direction: 'desc' });
+  // The rows are below the fold, so they render after the headline has been painted.
+  const results = useDeferredValue(backtest.results, []);
   return (
     <Panel title={t('instruments.title')} className="gap-0 pb-1">
       <AppText variant="caption" tone="muted">
@@ -74,7 +76,7 @@ export function InstrumentTable({ backtest, onOpenInstrument }: InstrumentTableP
           />
         ))}
       </View>
-      {sortResults(backtest.results, sort).map((result) => (
+      {sortResults(results, sort).map((result) => (
         <InstrumentRow
           key={result.instrumentId}
           result={result}

@@ -5,6 +5,7 @@ import { uniq } from 'es-toolkit';
 import {
   type DocumentReference,
   type DocumentSnapshot,
+  FieldValue,
   type Firestore,
   Timestamp,
 } from 'firebase-admin/firestore';
@@ -120,6 +121,15 @@ export function storeFetchedSpan(
   });
 }
 
+function getDropCountReference(db: Firestore): DocumentReference {
+  return db.collection(COLLECTIONS.candleSeries).doc('drops');
+}
+
+/** Returns how often any series has been dropped. A copy of cached bars is valid until it changes. */
+export async function readDropCount(db: Firestore): Promise<number> {
+  return Number((await getDropCountReference(db).get()).get('count') ?? 0);
+}
+
 /** Deletes every chunk and records `splits`, unless another writer has ended `generation` first. */
 export function dropSeries(
   reference: DocumentReference,
@@ -132,6 +142,11 @@ export function dropSeries(
 
     const chunks = await reference.collection(CHUNKS_COLLECTION).select().get();
     for (const chunk of chunks.docs) batch.delete(chunk.ref);
+    batch.set(
+      getDropCountReference(reference.firestore),
+      { count: FieldValue.increment(1) },
+      { merge: true },
+    );
     const fields: SeriesState = {
       ...state,
       generation: generation + 1,
