@@ -2,7 +2,7 @@ import { once } from 'es-toolkit';
 
 import { computeBarCloseTimes, resampleCandles, sliceClosedBars } from '../bars';
 import { type MarketSchedule } from '../calendar';
-import { type IndicatorDefinition, type IndicatorValues } from '../indicators';
+import { type IndicatorDefinition, type IndicatorValues, releaseSeries } from '../indicators';
 import {
   allocateCandles,
   type Candles,
@@ -85,9 +85,18 @@ export function needsDayBars(
   return definition.readsPreviousDay && isIntraday(timeframe);
 }
 
-/** Returns a lookup that builds each chart once. */
-export function createChartLookup(context: EvaluationContext): ChartLookup {
-  const charts = new Map<string, Chart>();
+/** Empties the chart's caches, and lets later indicators reuse their memory. */
+export function releaseChart({ operandCache, indicatorCache }: Chart): void {
+  for (const outputs of indicatorCache.values()) Object.values(outputs).forEach(releaseSeries);
+  indicatorCache.clear();
+  operandCache.clear();
+}
+
+/** Returns a lookup that builds each chart once, and keeps it in `charts`. */
+export function createChartLookup(
+  context: EvaluationContext,
+  charts: Map<string, Chart> = new Map(),
+): ChartLookup {
   return (instrumentId, timeframe) =>
     getOrCompute(charts, `${instrumentId}/${timeframe}`, () =>
       createChart(context, instrumentId, timeframe),

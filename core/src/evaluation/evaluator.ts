@@ -13,6 +13,7 @@ import {
   createChartLookup,
   type EvaluationContext,
   getOrCompute,
+  releaseChart,
 } from './chart';
 import { compareSeries } from './comparison';
 import { type ConditionSnapshot } from './condition-snapshot';
@@ -21,7 +22,7 @@ import { filterSignals } from './filter-signals';
 import { getValue, type Series } from './series';
 import { allocateSignals, combineSignals, countSignals } from './signals';
 
-/** Holds one instrument's memoised series, so release it when that instrument is done. */
+/** Holds one instrument's memoised series. */
 export interface InstrumentEvaluation {
   /** The closed bars of the context's time frame, warm-up included. Bar indexes refer to these. */
   bars: Candles;
@@ -31,6 +32,8 @@ export interface InstrumentEvaluation {
   captureSnapshots: (group: ConditionGroup, barIndex: number) => ConditionSnapshot[];
   /** Returns on how many bars from `startIndex` each condition is true, in the same order. */
   countTrueBars: (group: ConditionGroup, startIndex?: number) => number[];
+  /** Frees the memoised series for the next instrument. A later call computes them again. */
+  releaseMemory: () => void;
 }
 
 export interface Evaluator {
@@ -51,17 +54,26 @@ export function createEvaluator(context: EvaluationContext): Evaluator {
   const getSharedChart = createChartLookup(context);
   return {
     evaluateInstrument(evaluatedId) {
-      const getOwnChart = createChartLookup(context);
+      const ownCharts = new Map<string, Chart>();
+      const getOwnChart = createChartLookup(context, ownCharts);
       const getChart: ChartLookup = (instrumentId, timeframe) =>
         instrumentId === evaluatedId
           ? getOwnChart(instrumentId, timeframe)
           : getSharedChart(instrumentId, timeframe);
-      return createInstrumentEvaluation(getChart(evaluatedId, context.timeframe), getChart);
+      return createInstrumentEvaluation(
+        getChart(evaluatedId, context.timeframe),
+        getChart,
+        ownCharts,
+      );
     },
   };
 }
 
-function createInstrumentEvaluation(chart: Chart, getChart: ChartLookup): InstrumentEvaluation {
+function createInstrumentEvaluation(
+  chart: Chart,
+  getChart: ChartLookup,
+  ownCharts: ReadonlyMap<string, Chart>,
+): InstrumentEvaluation {
   const barCount = chart.bars.time.length;
   const resultsByCondition = new Map<Condition, ConditionResult>();
   const resultsByGroup = new Map<ConditionGroup, ConditionResult[]>();
@@ -105,6 +117,11 @@ function createInstrumentEvaluation(chart: Chart, getChart: ChartLookup): Instru
       })),
     countTrueBars: (group, startIndex = 0) =>
       listResults(group).map(({ signals }) => countSignals(signals, startIndex)),
+    releaseMemory() {
+      resultsByGroup.clear();
+      resultsByCondition.clear();
+      ownCharts.forEach(releaseChart);
+    },
   };
 }
 

@@ -10,4 +10,5 @@ export {
   type IndicatorValues,
   type ValueRange,
 } from './indicator-definition';
+export { releaseSeries } from './kernels/series-pool';
 export * from './registry';

@@ -64,7 +64,16 @@ export function prepareBacktest(
     const contract = market.getContract(instrumentId);
     if (!contract) return [];
     const signalSource = evaluator.evaluateInstrument(instrumentId);
-    return [prepareInstrument({ rules, market, instrumentId, contract, signalSource, startTime })];
+    const instrument = prepareInstrument({
+      rules,
+      market,
+      instrumentId,
+      contract,
+      signalSource,
+      startTime,
+    });
+    signalSource.releaseMemory();
+    return [instrument];
   });
   return { rules, startTime, endTime: market.asOf, instruments };
 }

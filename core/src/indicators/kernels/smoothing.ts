@@ -1,5 +1,6 @@
 import { findFirstValueIndex } from './missing-values';
 import { computeSma } from './rolling-sums';
+import { allocateSeries } from './series-pool';
 
 export function computeEma(values: Float64Array, period: number): Float64Array {
   return smoothExponentially(values, 2 / (period + 1), period);
@@ -20,7 +21,7 @@ export function smoothExponentially(
 ): Float64Array {
   const { length } = values;
   const seedEnd = findSeedEnd(values, seedLength);
-  const result = new Float64Array(length).fill(NaN, 0, seedEnd);
+  const result = allocateSeries(length).fill(NaN, 0, seedEnd);
   if (seedEnd > length) return result;
 
   const seedValues = values.subarray(seedEnd - seedLength, seedEnd);
@@ -83,7 +84,7 @@ export function computeRsi(values: Float64Array, period: number): Float64Array {
   const { length } = values;
   const firstIndex = findFirstValueIndex(values);
   const seedIndex = firstIndex + period;
-  const result = new Float64Array(length).fill(NaN, 0, seedIndex);
+  const result = allocateSeries(length).fill(NaN, 0, seedIndex);
   if (seedIndex >= length) return result;
 
   let netChange = 0;
