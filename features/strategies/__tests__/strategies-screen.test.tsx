@@ -3,6 +3,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { fireEvent, screen } from '@testing-library/react-native';
 
 import { UserContext } from '@/features/auth/hooks/useUser';
+import { disconnectFirestore, resetDocuments, storeDocument } from '@/tests/support/fake-firestore';
 import { renderInApp } from '@/tests/support/render-in-app';
 import type { User } from '@candlewright/core/accounts';
 import { getBasicModeDefaults, type Strategy } from '@candlewright/core/strategies';
@@ -29,37 +30,19 @@ const OWN_STRATEGY: Strategy = {
   ...getBasicModeDefaults(['NSE:INFY']),
 };
 
-/** Query results by `collection/filteredField`. */
-let mockQueryResults: Record<string, { id: string }[]>;
-
 jest.mock('expo-router', () => ({
   ...jest.requireActual('expo-router'),
   useLocalSearchParams: () => ({ id: 'own' }),
 }));
 
-jest.mock('firebase/firestore', () => ({
-  ...jest.requireActual('firebase/firestore'),
-  collection: (_db: unknown, name: string) => name,
-  doc: () => 'document',
-  where: (field: string) => field,
-  query: (name: string, field: string) => `${name}/${field}`,
-  onSnapshot: (key: string, _options: unknown, onNext: (snapshot: object) => void) => {
-    const docs = (mockQueryResults[key] ?? []).map((data) => ({
-      id: data.id,
-      ref: { path: data.id },
-      data: () => data,
-      get: (field: 'id') => data[field],
-    }));
-    onNext({
-      docs,
-      docChanges: () => docs.map((doc) => ({ type: 'added', doc })),
-      exists: () => false,
-      // Without a server, Firestore reports an empty snapshot from its cache.
-      metadata: { fromCache: !(key in mockQueryResults) },
-    });
-    return () => undefined;
-  },
-}));
+jest.mock(
+  'firebase/firestore',
+  () => jest.requireActual('@/tests/support/fake-firestore').firestoreModule,
+);
+
+function storeStrategy(strategy: Strategy) {
+  storeDocument(`strategies/${strategy.id}`, strategy);
+}
 
 function createCatalogueStrategy(name: string, category?: string): Strategy {
   return { ...OWN_STRATEGY, id: name, name, category, ownerId: null, isCatalogue: true };
@@ -77,7 +60,7 @@ function setLatestBacktest(overrides: object = {}) {
     rules: OWN_STRATEGY,
     ...overrides,
   };
-  mockQueryResults['latestBacktests/userId'] = [latestBacktest];
+  storeDocument('latestBacktests/latest', latestBacktest);
 }
 
 async function openSegment(name: string) {
@@ -88,17 +71,16 @@ async function openSegment(name: string) {
 beforeEach(async () => {
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
-  mockQueryResults = {
-    'strategies/ownerId': [OWN_STRATEGY],
-    'strategies/isCatalogue': [createCatalogueStrategy('Crossover', 'Trend')],
-  };
+  resetDocuments({});
+  storeStrategy(OWN_STRATEGY);
+  storeStrategy(createCatalogueStrategy('Crossover', 'Trend'));
 });
 
 describe('after a restart without a network', () => {
   beforeEach(async () => {
     await openSegment('Discover');
     screen.unmount();
-    mockQueryResults = {};
+    disconnectFirestore();
     onlineManager.setOnline(false);
   });
 
@@ -131,7 +113,7 @@ describe("a card's return", () => {
 
   test('stays current after a rename', async () => {
     const renamedStrategy = { ...OWN_STRATEGY, name: 'Renamed', revision: 2 };
-    mockQueryResults['strategies/ownerId'] = [renamedStrategy];
+    storeStrategy(renamedStrategy);
     setLatestBacktest();
     await openSegment('Mine');
     expect(screen.getByRole('button', { name: /Renamed/ })).toHaveTextContent(
@@ -153,10 +135,8 @@ describe("a card's return", () => {
 });
 
 test('a category chip shows only its strategies, whatever their letter case', async () => {
-  mockQueryResults['strategies/isCatalogue'].push(
-    createCatalogueStrategy('Pullback', 'trend'),
-    createCatalogueStrategy('Uncategorised'),
-  );
+  storeStrategy(createCatalogueStrategy('Pullback', 'trend'));
+  storeStrategy(createCatalogueStrategy('Uncategorised'));
   await openSegment('Discover');
   fireEvent.press(screen.getByRole('checkbox', { name: 'Trend' }));
   expect(screen.getByText('Pullback')).toBeOnTheScreen();
@@ -166,7 +146,7 @@ test('a category chip shows only its strategies, whatever their letter case', as
 test('a malformed catalogue entry is left out and logged', async () => {
   const warn = jest.spyOn(console, 'warn').mockImplementation();
   const malformedStrategy = { ...createCatalogueStrategy('Malformed'), stopLossPct: -1 };
-  mockQueryResults['strategies/isCatalogue'].push(malformedStrategy);
+  storeStrategy(malformedStrategy);
   await openSegment('Discover');
   expect(screen.getByText('Crossover')).toBeOnTheScreen();
   expect(screen.queryByText('Malformed')).toBeNull();
