@@ -2,7 +2,6 @@ import { AuthRequest, exchangeCodeAsync, makeRedirectUri, ResponseType } from 'e
 import { discovery } from 'expo-auth-session/providers/google';
 import Constants from 'expo-constants';
 import { randomUUID } from 'expo-crypto';
-import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { Platform } from 'react-native';
 
 import type { GoogleSignIn } from './app-services';
@@ -54,7 +53,6 @@ async function requestWithImplicitFlow(clientId: string): Promise<string | null>
 }
 
 export function createGoogleSignIn(clientId: string): GoogleSignIn {
-  maybeCompleteAuthSession();
   const requestIdToken = Platform.OS === 'web' ? requestWithImplicitFlow : requestWithCodeFlow;
   return { requestIdToken: () => requestIdToken(clientId) };
 }
