@@ -28,9 +28,11 @@ async function loadTechnicals(
   { instrumentId, timeframe }: CallRequest<typeof getTechnicalsCall>,
 ): Promise<Technicals> {
   const now = context.clock.now();
+  // Opening a feed sends no broker request, so a rate-limited call uses none of the broker's quota.
   const [feed, calendars] = await Promise.all([
     openFeed(context, userId),
     loadCalendars(context.db),
+    enforceUserRateLimit(context, userId, { name: 'technicals', callsPerMinute: 90 }),
   ]);
   const historyStart = getHistoryStart(
     { timeframe, warmUpBars: getTechnicalsWarmUpBars() },
@@ -58,9 +60,8 @@ async function loadTechnicals(
 
 export function createTechnicalsFunctions(context: ServerContext): { getTechnicals: Callable } {
   return {
-    getTechnicals: createCallable(getTechnicalsCall, async ({ userId }, request) => {
-      await enforceUserRateLimit(context, userId, { name: 'technicals', callsPerMinute: 90 });
-      return loadTechnicals(context, userId, request);
-    }),
+    getTechnicals: createCallable(getTechnicalsCall, ({ userId }, request) =>
+      loadTechnicals(context, userId, request),
+    ),
   };
 }

@@ -71,7 +71,7 @@ test('an unlisted instrument is refused', async () => {
 
 test("a user's 91st call in a minute is refused", async () => {
   const minute = Math.floor(server.clock.now() / MINUTE_MS);
-  await server.db.doc('rateLimits/user_asha_technicals').set({ minute, callCount: 90 });
+  await server.db.doc('rateLimits/user_owner_technicals').set({ minute, callCount: 90 });
 
   await expect(getTechnicals('1D')).rejects.toMatchObject({ details: { code: 'rateLimited' } });
 });
