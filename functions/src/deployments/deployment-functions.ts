@@ -33,6 +33,8 @@ import { recordSignal } from './record-signal';
 import { listSignalHoldings } from './signal-holdings';
 
 const HOLDINGS_RATE_LIMIT = { name: 'listSignalHoldings', callsPerMinute: 60 };
+const RECORD_RATE_LIMIT = { name: 'recordSignal', callsPerMinute: 120 };
+const RESUME_RATE_LIMIT = { name: 'resumeDeployment', callsPerMinute: 30 };
 
 export function createDeploymentFunctions(context: ServerContext): Record<string, unknown> {
   return {
@@ -47,6 +49,7 @@ export function createDeploymentFunctions(context: ServerContext): Record<string
     }),
 
     resumeDeployment: createCallable(resumeDeploymentCall, async ({ userId }, { deploymentId }) => {
+      await enforceUserRateLimit(context, userId, RESUME_RATE_LIMIT);
       await resumeDeployment(context, userId, deploymentId);
       return {};
     }),
@@ -67,6 +70,7 @@ export function createDeploymentFunctions(context: ServerContext): Record<string
     }),
 
     recordSignal: createCallable(recordSignalCall, async ({ userId }, { signalId }) => {
+      await enforceUserRateLimit(context, userId, RECORD_RATE_LIMIT);
       await recordSignal(context, userId, signalId);
       return {};
     }),

@@ -7,12 +7,17 @@ import {
   type SignalHolding,
 } from '@candlewright/core/deployments';
 import { DAY_MS, getOppositeSide } from '@candlewright/core/market';
-import { type Order, summarizeSignalOrders } from '@candlewright/core/orders';
+import {
+  isOrderInAccount,
+  mayHaveFills,
+  type Order,
+  summarizeSignalOrders,
+} from '@candlewright/core/orders';
 import { type ExitOrder, getExitSide, paperPositionSchema } from '@candlewright/core/portfolio';
 import { COLLECTIONS } from '@candlewright/core/storage';
-import { orderBy, uniq } from 'es-toolkit';
+import { orderBy, partition, uniq } from 'es-toolkit';
 
-import { rethrowAsCallError } from '../broker-links';
+import { readBrokerLink, rethrowAsCallError } from '../broker-links';
 import { listSignalOrders, readPortfolio, rescalePaperPositions } from '../orders';
 import type { ServerContext } from '../platform';
 
@@ -24,6 +29,8 @@ const SETTLEMENT_DELAY_MS = 7 * DAY_MS;
 /** What the orders placed from one entry signal and its exit signal add up to. */
 interface EntryBalance {
   entry: EntrySignal;
+  /** Those that have filled or still can. */
+  entryOrders: Order[];
   quantity: number;
   workingExitQuantity: number;
   hasWorkingEntry: boolean;
@@ -44,6 +51,7 @@ function calculateBalance(
   const splitFactor = (entry.exit?.quantity ?? entry.quantity) / entry.quantity;
   return {
     entry,
+    entryOrders: orders.filter((order) => order.signalId === entry.id && mayHaveFills(order)),
     quantity:
       Math.round((filledQty + unknownQuantity) * splitFactor) - (exitSummary?.filledQty ?? 0),
     workingExitQuantity: exitSummary?.workingQty ?? 0,
@@ -143,6 +151,33 @@ function allocateHoldings(
   });
 }
 
+async function findHoldings(
+  context: ServerContext,
+  userId: string,
+  mode: DeploymentMode,
+  balances: readonly EntryBalance[],
+): Promise<SignalHolding[]> {
+  if (balances.length === 0) return [];
+  if (mode === 'paper')
+    return allocateHoldings(balances, await readPaperExits(context, userId, balances));
+
+  const [link, exits] = await Promise.all([
+    readBrokerLink(context.db, userId),
+    readBrokerExits(context, userId),
+  ]);
+  // The linked account's portfolio says nothing about an entry that was filled in another account.
+  const [linkedBalances, unlinkedBalances] = partition(balances, ({ entryOrders }) =>
+    entryOrders.some((order) => link !== null && isOrderInAccount(order, link)),
+  );
+  const recentUnlinkedBalances = unlinkedBalances.filter(
+    ({ endedAt }) => context.clock.now() - endedAt <= SETTLEMENT_DELAY_MS,
+  );
+  return [
+    ...allocateHoldings(linkedBalances, exits),
+    ...allocateHoldings(recentUnlinkedBalances, null),
+  ];
+}
+
 /** Keeps the query of unsettled entries short. */
 async function markSettled(
   { db, clock }: ServerContext,
@@ -168,11 +203,7 @@ export async function listModeHoldings(
 ): Promise<SignalHolding[]> {
   const balances = await readBalances(context, userId, mode);
   const openBalances = balances.filter(({ quantity }) => quantity > 0);
-  const readAccountExits = mode === 'paper' ? readPaperExits : readBrokerExits;
-  const holdings =
-    openBalances.length > 0
-      ? allocateHoldings(openBalances, await readAccountExits(context, userId, openBalances))
-      : [];
+  const holdings = await findHoldings(context, userId, mode, openBalances);
   await markSettled(context, balances, holdings);
   return holdings;
 }

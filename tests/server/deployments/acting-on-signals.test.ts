@@ -179,6 +179,11 @@ describe('live', () => {
     expect(await listHoldings()).toMatchObject([{ quantity: 7, isConfirmed: false }]);
   });
 
+  it('keeps the holding, unconfirmed, after another broker account is linked', async () => {
+    await trader.linkBroker('kite');
+    expect(await listHoldings()).toMatchObject([{ quantity: 7, isConfirmed: false }]);
+  });
+
   it('refuses to record a live signal on paper', async () => {
     await expect(recordSignal(entry)).rejects.toMatchObject(buildRefusal('invalid'));
   });

@@ -13,6 +13,7 @@ import {
   type SimulationState,
 } from '@candlewright/core/simulation';
 import { memoize } from 'es-toolkit';
+import * as logger from 'firebase-functions/logger';
 
 import { buildSignals } from './build-signals';
 import type { LoadedCheck } from './load-checks';
@@ -73,8 +74,7 @@ function buildMarket(check: LoadedCheck, failures: Advance['failures']): Simulat
   };
 }
 
-/** Runs the backtest's simulator over the candles that the deployment has not processed. */
-export function advanceDeployment(check: LoadedCheck, now: number): Advance {
+function computeAdvance(check: LoadedCheck, now: number): Advance {
   const { deployment } = check;
   const { rules, capital, runningSince } = deployment;
   const failures = collectFailures(check);
@@ -106,4 +106,22 @@ export function advanceDeployment(check: LoadedCheck, now: number): Advance {
   const cutoffTime = advance.signals.at(MAX_SIGNALS_PER_CHECK)?.at ?? check.asOf;
   const hasBacklog = cutoffTime < check.asOf;
   return { ...(hasBacklog ? advanceUntil(cutoffTime) : advance), failures, hasBacklog };
+}
+
+/**
+ * Runs the backtest's simulator over the candles that the deployment has not processed. An
+ * exception fails every due instrument, so that the user is told that checks have stopped.
+ */
+export function advanceDeployment(check: LoadedCheck, now: number): Advance {
+  try {
+    return computeAdvance(check, now);
+  } catch (error) {
+    const { id: deploymentId, simulation } = check.deployment;
+    logger.error('Advancing the simulation failed', error, { deploymentId });
+    const failure = new CallError('internal', 'Something went wrong on our side.');
+    const failures = new Map(
+      check.dueInstruments.map(({ instrumentId }) => [instrumentId, failure]),
+    );
+    return { simulation, signals: [], failures, hasBacklog: false };
+  }
 }

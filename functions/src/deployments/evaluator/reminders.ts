@@ -3,6 +3,7 @@ import { getNextOpenTime, isMarketOpen } from '@candlewright/core/calendar';
 import {
   type Deployment,
   isRunning,
+  listOpenTrades,
   type ReminderLog,
   type Signal,
 } from '@candlewright/core/deployments';
@@ -23,6 +24,8 @@ const RELINK_REMINDER_LEAD_MS = 30 * MINUTE_MS;
 /** A shorter failure is caught up before its signals are late. */
 const ISSUE_NOTIFICATION_DELAY_MS = 2 * MINUTE_MS;
 const MIN_ISSUE_NOTIFICATION_INTERVAL_MS = 60 * MINUTE_MS;
+/** Applies instead while a failure leaves a stop unwatched. */
+const MIN_URGENT_NOTIFICATION_INTERVAL_MS = 10 * MINUTE_MS;
 
 interface ReminderInput {
   db: Firestore;
@@ -57,9 +60,11 @@ function planIssueNotification({ deployment, asOf }: ReminderInput): ReminderSte
   const { issue, reminders } = deployment;
   const notifiedAt = reminders.issueNotifiedAt ?? -Infinity;
   if (!issue || notifiedAt >= issue.since) return {};
+  const isUrgent = issue.code !== 'staleData' && listOpenTrades(deployment.simulation).length > 0;
   const dueTime = Math.max(
     issue.since + ISSUE_NOTIFICATION_DELAY_MS,
-    notifiedAt + MIN_ISSUE_NOTIFICATION_INTERVAL_MS,
+    notifiedAt +
+      (isUrgent ? MIN_URGENT_NOTIFICATION_INTERVAL_MS : MIN_ISSUE_NOTIFICATION_INTERVAL_MS),
   );
   if (asOf < dueTime) return { dueTime };
   return { pushes: [describeIssue(deployment, issue)], logFields: { issueNotifiedAt: asOf } };
@@ -111,7 +116,7 @@ async function planRepeats({
     .filter((id) => !endedEntryIds.includes(id));
   return {
     pushes: isRunning(deployment.state)
-      ? await buildRepeatPushes(db, await readSignals(db, dueIds))
+      ? await buildRepeatPushes(db, deployment.userId, await readSignals(db, dueIds))
       : [],
     logFields: { repeats },
     dueTime: Math.min(...repeats.map(({ time }) => time)),

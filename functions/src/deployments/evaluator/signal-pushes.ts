@@ -2,11 +2,12 @@ import { type Deployment, getAlertPath, type Signal } from '@candlewright/core/d
 import { formatCount, formatInstrumentId, formatPrice } from '@candlewright/core/format';
 import { parseInstrumentId } from '@candlewright/core/market';
 import type { PushPayload } from '@candlewright/core/notifications';
+import { mayHaveFills } from '@candlewright/core/orders';
 import type { ExitReason } from '@candlewright/core/simulation';
 import { partition } from 'es-toolkit';
 import type { Firestore } from 'firebase-admin/firestore';
 
-import { readSignals } from '../deployment-store';
+import { listSignalOrders } from '../../orders';
 
 import { describeLateSignals } from './deployment-pushes';
 
@@ -42,15 +43,24 @@ function describeSignal(signal: Signal, remarks: readonly string[]): PushPayload
   };
 }
 
-/** Returns the exits among `signals` whose entry the user never acted on. */
-async function findUnenteredExits(db: Firestore, signals: readonly Signal[]): Promise<Set<Signal>> {
-  const exits = signals.filter((signal) => signal.kind === 'exit');
-  const entries = await readSignals(
-    db,
-    exits.map(({ entrySignalId }) => entrySignalId),
+/**
+ * Returns the ids, among `signals` and their entries, that have an order which has filled or still
+ * can. A signal's `acted` is not enough, because a rejected order sets it too.
+ */
+async function findOrderedSignalIds(
+  db: Firestore,
+  userId: string,
+  signals: readonly Signal[],
+): Promise<Set<string | null>> {
+  const signalIds = signals.flatMap((signal) =>
+    signal.kind === 'exit' ? [signal.id, signal.entrySignalId] : [signal.id],
   );
-  const actedEntryIds = new Set(entries.filter(({ acted }) => acted).map(({ id }) => id));
-  return new Set(exits.filter(({ entrySignalId }) => !actedEntryIds.has(entrySignalId)));
+  const orders = await listSignalOrders(db, userId, signalIds);
+  return new Set(orders.filter(mayHaveFills).map(({ signalId }) => signalId));
+}
+
+function isUnenteredExit(signal: Signal, orderedIds: ReadonlySet<string | null>): boolean {
+  return signal.kind === 'exit' && !orderedIds.has(signal.entrySignalId);
 }
 
 export async function buildSignalPushes(
@@ -61,11 +71,12 @@ export async function buildSignalPushes(
   const [lateSignals, timelySignals] = partition(signals, ({ isLate }) => isLate);
   const isSummarised = lateSignals.length > MAX_LATE_PUSHES;
   const pushedSignals = isSummarised ? timelySignals : signals;
-  const unenteredExits = await findUnenteredExits(db, pushedSignals);
+  const exits = pushedSignals.filter(({ kind }) => kind === 'exit');
+  const orderedIds = await findOrderedSignalIds(db, deployment.userId, exits);
   const pushes = pushedSignals.map((signal) =>
     describeSignal(signal, [
       ...(signal.isLate ? ['Late'] : []),
-      ...(unenteredExits.has(signal) ? ['You hold nothing from this entry'] : []),
+      ...(isUnenteredExit(signal, orderedIds) ? ['You hold nothing from this entry'] : []),
     ]),
   );
   return isSummarised ? [describeLateSignals(deployment, lateSignals.length), ...pushes] : pushes;
@@ -74,10 +85,12 @@ export async function buildSignalPushes(
 /** Repeats those of `signals` that the user can still act on. */
 export async function buildRepeatPushes(
   db: Firestore,
+  userId: string,
   signals: readonly Signal[],
 ): Promise<PushPayload[]> {
-  const unenteredExits = await findUnenteredExits(db, signals);
+  const orderedIds = await findOrderedSignalIds(db, userId, signals);
   return signals
-    .filter((signal) => !signal.acted && !signal.hasTradeEnded && !unenteredExits.has(signal))
+    .filter((signal) => !orderedIds.has(signal.id) && !signal.hasTradeEnded)
+    .filter((signal) => !isUnenteredExit(signal, orderedIds))
     .map((signal) => describeSignal(signal, ['From the last close. The market is now open']));
 }
