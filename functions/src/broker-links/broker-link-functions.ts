@@ -7,6 +7,7 @@ import {
 import { type HttpsFunction, onRequest } from 'firebase-functions/https';
 
 import { listConfiguredBrokers } from '../brokers';
+import { findUser } from '../plans';
 import {
   createCallable,
   enforceUserRateLimit,
@@ -56,8 +57,14 @@ export function createBrokerLinkFunctions(context: ServerContext): Record<string
 
     brokerCallback: createCallable(brokerCallbackCall, async ({ userId }, request) => {
       await enforceUserRateLimit(context, userId, LINK_RATE_LIMIT);
-      const broker = await completeLinkAttempt(context, userId, request).catch(rethrowAsCallError);
-      return { broker };
+      try {
+        return {
+          broker: await completeLinkAttempt(context, userId, request).catch(rethrowAsCallError),
+        };
+      } finally {
+        // An account that was deleted during the exchange must not keep the new session.
+        if (!(await findUser(context, userId))) await unlinkBroker(context, userId);
+      }
     }),
 
     unlinkBroker: createCallable(unlinkBrokerCall, async ({ userId }) => {

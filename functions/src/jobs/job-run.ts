@@ -45,7 +45,8 @@ export function startJobRun(
   function storeProgress(): void {
     storedProgress = progress;
     commit({ fields: { progress } }).catch((error: unknown) => {
-      if (!controller.signal.aborted) logger.warn(`Heartbeat of ${reference.path} failed`, error);
+      if (!controller.signal.aborted)
+        logger.warn('Job heartbeat failed', error, { path: reference.path });
     });
   }
 

@@ -18,7 +18,7 @@ const ATTEMPT_TIMEOUT_MS = (HEAVY_FUNCTION_OPTIONS.timeoutSeconds - 180) * 1000;
 
 function toJobError(error: unknown, path: string): CallError {
   if (error instanceof CallError) return error;
-  logger.error(`Job ${path} failed`, error);
+  logger.error('Job failed', error, { path });
   return new CallError('internal', 'Something went wrong on our side. Try again.');
 }
 

@@ -60,7 +60,7 @@ export async function runLiveScans(context: ServerContext): Promise<void> {
         const run = await claimLiveRun(context, ref, schedule);
         if (run) await executeLiveRun(context, run);
       } catch (error) {
-        logger.error(`Live scan ${ref.path} failed`, error);
+        logger.error('Live scan failed', error, { path: ref.path });
       }
     },
     { concurrency: RUNS_IN_FLIGHT },

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 
 import { TEST_PASSWORD } from '../../../dev/seed/test-logins';
 
@@ -25,7 +25,7 @@ export async function submitSignIn(page: Page, email: string, password = TEST_PA
 export async function signIn(page: Page, { email }: { email: string }, path?: string) {
   await page.goto('/sign-in');
   await submitSignIn(page, email);
-  await expect(page).toHaveURL(/link-broker|technicals/);
+  await page.waitForURL(/link-broker|technicals/);
   if (path) await page.goto(path);
 }
 
