@@ -1,5 +1,5 @@
 import { createURL, parse as parseUrl } from 'expo-linking';
-import { maybeCompleteAuthSession, openAuthSessionAsync } from 'expo-web-browser';
+import { openAuthSessionAsync } from 'expo-web-browser';
 import type { Functions } from 'firebase/functions';
 import { z } from 'zod';
 
@@ -8,9 +8,6 @@ import { callFunction } from '@/shared/services/call.service';
 import { startBrokerLinkCall } from '@candlewright/core/broker-links';
 import { CallError } from '@candlewright/core/calls';
 import type { BrokerId } from '@candlewright/core/market';
-
-// In the web build the redirect loads the app in the popup, which hands it to the opening window.
-maybeCompleteAuthSession();
 
 const consentReplySchema = z.object({ state: z.string().catch(''), code: z.string().catch('') });
 
