@@ -17,10 +17,14 @@ const tradeTableSchema = z.object({
   rows: z.array(z.array(z.unknown())),
 });
 
+/** Separate from `packTradeRows`, because each trade is stored in two pages but formatted once. */
+export function serializeTradeRow(trade: StoredTrade): string {
+  return JSON.stringify(TRADE_FIELDS.map((field) => trade[field]));
+}
+
 /** Field names are written once for the page, which halves its size. */
-export function packTrades(trades: readonly StoredTrade[]): string {
-  const rows = trades.map((trade) => TRADE_FIELDS.map((field) => trade[field]));
-  return JSON.stringify({ fields: TRADE_FIELDS, rows });
+export function packTradeRows(rows: readonly string[]): string {
+  return `{"fields":${JSON.stringify(TRADE_FIELDS)},"rows":[${rows.join(',')}]}`;
 }
 
 export function unpackTrades(json: string): StoredTrade[] {

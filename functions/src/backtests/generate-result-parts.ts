@@ -4,7 +4,8 @@ import {
   getInstrumentCurvePath,
   getTradePagePath,
   packEntryValues,
-  packTrades,
+  packTradeRows,
+  serializeTradeRow,
   TRADES_PER_PAGE,
 } from '@candlewright/core/backtests';
 import {
@@ -66,20 +67,26 @@ export function* generateResultParts(
 
   const tradesByInstrument = rules.instruments
     .flatMap((instrumentId) => tradesById[instrumentId] ?? [])
-    .map((trade, index) => ({ ...trade, index }));
+    .map((trade, index) => ({ trade, row: serializeTradeRow({ index, ...trade }) }));
   const readEntryValues = createEntryValueReader(rules, market);
-  for (const [pageIndex, trades] of chunk(tradesByInstrument, TRADES_PER_PAGE).entries()) {
-    yield { path: getTradePagePath('tradesByInstrument', pageIndex), json: packTrades(trades) };
+  for (const [pageIndex, page] of chunk(tradesByInstrument, TRADES_PER_PAGE).entries()) {
+    yield {
+      path: getTradePagePath('tradesByInstrument', pageIndex),
+      json: packTradeRows(page.map(({ row }) => row)),
+    };
     yield {
       path: getEntryValuesPath(pageIndex),
-      json: packEntryValues(trades.map(readEntryValues)),
+      json: packEntryValues(page.map(({ trade }) => readEntryValues(trade))),
     };
   }
 
   const tradesByTime = tradesByInstrument.toSorted(
-    (left, right) => left.entryTime - right.entryTime,
+    (left, right) => left.trade.entryTime - right.trade.entryTime,
   );
-  for (const [pageIndex, trades] of chunk(tradesByTime, TRADES_PER_PAGE).entries()) {
-    yield { path: getTradePagePath('tradesByTime', pageIndex), json: packTrades(trades) };
+  for (const [pageIndex, page] of chunk(tradesByTime, TRADES_PER_PAGE).entries()) {
+    yield {
+      path: getTradePagePath('tradesByTime', pageIndex),
+      json: packTradeRows(page.map(({ row }) => row)),
+    };
   }
 }

@@ -1,6 +1,13 @@
 import { range } from 'es-toolkit';
 
-import { packEntryValues, packTrades, TRADES_PER_PAGE, unpackEntryValues, unpackTrades } from '..';
+import {
+  packEntryValues,
+  packTradeRows,
+  serializeTradeRow,
+  TRADES_PER_PAGE,
+  unpackEntryValues,
+  unpackTrades,
+} from '..';
 import { MAX_CONDITIONS } from '../../conditions';
 
 import { STORED_TRADE } from './stored-trade';
@@ -8,7 +15,7 @@ import { STORED_TRADE } from './stored-trade';
 const FIRESTORE_DOCUMENT_LIMIT_BYTES = 2 ** 20;
 
 test('packing a trade rounds nothing', () => {
-  expect(unpackTrades(packTrades([STORED_TRADE]))).toEqual([STORED_TRADE]);
+  expect(unpackTrades(packTradeRows([serializeTradeRow(STORED_TRADE)]))).toEqual([STORED_TRADE]);
 });
 
 test('packing entry values keeps missing ones', () => {

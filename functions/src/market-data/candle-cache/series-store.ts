@@ -95,20 +95,21 @@ export async function readSeriesStates(
   return snapshots.map((snapshot) => seriesStateSchema.parse(snapshot.data() ?? {}));
 }
 
-/** Returns false, and writes nothing, if the series is no longer at `generation`. */
+/** Returns the span's chunks as stored, or null, writing nothing, if `generation` has ended. */
 export function storeFetchedSpan(
   reference: DocumentReference,
   fetched: FetchedSpan,
   { generation, verifiedAt }: Pick<SeriesState, 'generation' | 'verifiedAt'>,
-): Promise<boolean> {
-  return updateAtomically(reference, async (current, batch) => {
+): Promise<ChunksById | null> {
+  return updateAtomically<ChunksById | null>(reference, async (current, batch) => {
     const state = seriesStateSchema.parse(current ?? {});
-    if (state.generation !== generation) return { result: false };
+    if (state.generation !== generation) return { result: null };
 
     const read = { reference, spans: [fetched] };
     const [chunks] = await readChunks(reference.firestore, [read], fetched.fetchedAt);
     const expireAt = Timestamp.fromMillis(fetched.fetchedAt + CHUNK_TTL_MS);
-    for (const [chunkId, chunk] of mergeIntoChunks(chunks, fetched)) {
+    const changedChunks = mergeIntoChunks(chunks, fetched);
+    for (const [chunkId, chunk] of changedChunks) {
       batch.set(reference.collection(CHUNKS_COLLECTION).doc(chunkId), { ...chunk, expireAt });
     }
     const fields: SeriesState = {
@@ -117,7 +118,7 @@ export function storeFetchedSpan(
       verifiedAt: Math.max(state.verifiedAt, verifiedAt),
       anchors: advanceAnchors(state.anchors, fetched),
     };
-    return { fields, result: true };
+    return { fields, result: new Map([...chunks, ...changedChunks]) };
   });
 }
 
