@@ -1,5 +1,6 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactNode, useEffect, useRef } from 'react';
+import type { TFunction } from 'i18next';
+import { memo, type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -7,8 +8,9 @@ import { AppIcon, AppText, MessageView } from '@/shared/components';
 import { formatDate, formatInstrumentId } from '@candlewright/core/format';
 import { type Instrument, type InstrumentId, parseExchangeDate } from '@candlewright/core/market';
 
-/** About two rows beyond the screen, because each keystroke renders every mounted row. */
-const DRAW_DISTANCE = 120;
+/** One row beyond the screen, because a keystroke can change every mounted row. */
+const UNSCROLLED_DRAW_DISTANCE = 30;
+const SCROLLED_DRAW_DISTANCE = 250;
 
 interface InstrumentRowProps {
   instrument: Instrument;
@@ -16,6 +18,7 @@ interface InstrumentRowProps {
   isSelected: boolean | undefined;
   disabled: boolean;
   onPress: (instrument: Instrument) => void;
+  t: TFunction<'instruments'>;
 }
 
 function InstrumentRow({
@@ -23,8 +26,8 @@ function InstrumentRow({
   isSelected,
   disabled,
   onPress,
+  t,
 }: InstrumentRowProps): ReactNode {
-  const { t } = useTranslation('instruments');
   const { id, name, type, exchange, expiry } = instrument;
   const title = formatInstrumentId(id);
   const description = expiry
@@ -64,10 +67,13 @@ function InstrumentRow({
   );
 }
 
+const MemoizedInstrumentRow = memo(InstrumentRow);
+
 interface InstrumentListProps {
   instruments: readonly Instrument[];
   selectedIds?: ReadonlySet<InstrumentId>;
   isDisabled: (instrument: Instrument) => boolean;
+  /** With a stable reference, rows that stay in the list do not render again. */
   onPress: (instrument: Instrument) => void;
 }
 
@@ -80,6 +86,7 @@ export function InstrumentList({
 }: InstrumentListProps): ReactNode {
   const { t } = useTranslation('instruments');
   const listRef = useRef<FlashListRef<Instrument>>(null);
+  const [isScrolled, setIsScrolled] = useState(false);
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [instruments]);
@@ -88,18 +95,20 @@ export function InstrumentList({
       ref={listRef}
       data={instruments}
       keyExtractor={({ id }) => id}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isScrolled ? SCROLLED_DRAW_DISTANCE : UNSCROLLED_DRAW_DISTANCE}
+      onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
       ListEmptyComponent={
         <MessageView icon="magnify" title={t('list.emptyTitle')} message={t('list.emptyMessage')} />
       }
       renderItem={({ item }) => (
-        <InstrumentRow
+        <MemoizedInstrumentRow
           instrument={item}
           isSelected={selectedIds?.has(item.id)}
           disabled={isDisabled(item)}
           onPress={onPress}
+          t={t}
         />
       )}
     />

@@ -1,5 +1,5 @@
 import { difference } from 'es-toolkit';
-import { memo, type ReactNode, useMemo, useState } from 'react';
+import { memo, type ReactNode, useCallback, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -22,8 +22,10 @@ import { PasteListForm } from './PasteListForm';
 import { createSelectionFilter, type PickerFilter, PickerFilters } from './PickerFilters';
 import { UnlistedNotice } from './UnlistedNotice';
 
-// The chips do not depend on the query, so a keystroke need not render them.
+// These do not depend on the query, so a keystroke need not render them.
 const MemoizedPickerFilters = memo(PickerFilters);
+const MemoizedIconAction = memo(IconAction);
+const MemoizedActionButton = memo(ActionButton);
 
 export interface InstrumentPickerProps extends SelectionLimits {
   selectedIds: readonly InstrumentId[];
@@ -58,23 +60,33 @@ export function InstrumentPicker({
     [index, query, filter, isStocksOnly],
   );
   // With the keyboard open, a small screen needs that row for the matches.
-  const showsBaskets = query === '' || filter?.kind === 'basket';
+  const showsBasketRow = query === '' || filter?.kind === 'basket';
   const areAllSelected = matches.every(({ id }) => selectedIdSet.has(id));
 
-  function addInstruments(
-    candidates: readonly Instrument[],
-    unrecognizedEntries: string[] = [],
-  ): InstrumentId[] {
-    const change = addToSelection(selectedIds, candidates, { maxCount, isStocksOnly });
-    setOmissions({ ...change, unrecognizedEntries });
-    onChange(change.selectedIds);
-    return change.selectedIds;
-  }
-
-  function removeIds(instrumentIds: readonly InstrumentId[]): void {
-    setOmissions(null);
-    onChange(difference(selectedIds, instrumentIds));
-  }
+  const addInstruments = useCallback(
+    (candidates: readonly Instrument[], unrecognizedEntries: string[] = []): InstrumentId[] => {
+      const change = addToSelection(selectedIds, candidates, { maxCount, isStocksOnly });
+      setOmissions({ ...change, unrecognizedEntries });
+      onChange(change.selectedIds);
+      return change.selectedIds;
+    },
+    [selectedIds, maxCount, isStocksOnly, onChange],
+  );
+  const removeIds = useCallback(
+    (instrumentIds: readonly InstrumentId[]): void => {
+      setOmissions(null);
+      onChange(difference(selectedIds, instrumentIds));
+    },
+    [selectedIds, onChange],
+  );
+  const toggleInstrument = useCallback(
+    (instrument: Instrument): void => {
+      if (selectedIds.includes(instrument.id)) removeIds([instrument.id]);
+      else addInstruments([instrument]);
+    },
+    [selectedIds, removeIds, addInstruments],
+  );
+  const openPasteForm = useCallback(() => setIsPasting(true), []);
 
   function addPastedList(): void {
     const { instruments, unrecognizedEntries } = parsePastedList(index, pastedText);
@@ -102,15 +114,16 @@ export function InstrumentPicker({
         <View className="flex-1">
           <SearchField label={t('search.label')} value={query} onChangeText={setQuery} />
         </View>
-        <IconAction
+        <MemoizedIconAction
           icon="clipboard-list-outline"
           label={t('paste.open')}
-          onPress={() => setIsPasting(true)}
+          onPress={openPasteForm}
         />
       </View>
       <View className="-mt-1 flex-1">
         <MemoizedPickerFilters
-          baskets={showsBaskets ? baskets.data : undefined}
+          baskets={baskets.data}
+          showsBasketRow={showsBasketRow}
           selectedIds={selectedIds}
           isStocksOnly={isStocksOnly}
           activeFilter={filter}
@@ -137,11 +150,7 @@ export function InstrumentPicker({
           isDisabled={(instrument) =>
             !isSelectable(instrument) && !selectedIdSet.has(instrument.id)
           }
-          onPress={(instrument) =>
-            selectedIdSet.has(instrument.id)
-              ? removeIds([instrument.id])
-              : addInstruments([instrument])
-          }
+          onPress={toggleInstrument}
         />
       </View>
       <UnlistedNotice
@@ -155,7 +164,7 @@ export function InstrumentPicker({
         <AppText aria-live="polite" variant="strong" isNumeric className="flex-1">
           {t('picker.selectedCount', { count: selectedIds.length, maxCount })}
         </AppText>
-        <ActionButton className="w-32" label={t('common:actions.done')} onPress={onClose} />
+        <MemoizedActionButton className="w-32" label={t('common:actions.done')} onPress={onClose} />
       </View>
     </>
   );

@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useMemo, useRef, useState } from 'react';
+import { memo, type ReactNode, type Ref, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
@@ -23,6 +23,29 @@ import {
 import { useInstrumentIndex } from '../hooks/useInstruments';
 
 import { InstrumentList } from './InstrumentList';
+
+interface TypeChipsProps {
+  selectedType: InstrumentType | null;
+  onChange: (type: InstrumentType | null) => void;
+}
+
+function TypeChips({ selectedType, onChange }: TypeChipsProps): ReactNode {
+  const { t } = useTranslation('instruments');
+  return (
+    <ChipScroller>
+      {instrumentTypeSchema.options.map((type) => (
+        <ToggleChip
+          key={type}
+          label={t(`types.${type}`)}
+          isSelected={type === selectedType}
+          onPress={() => onChange(type === selectedType ? null : type)}
+        />
+      ))}
+    </ChipScroller>
+  );
+}
+
+const MemoizedTypeChips = memo(TypeChips);
 
 interface InstrumentSearchProps {
   /** Disables indices and contracts of unknown size. */
@@ -60,16 +83,7 @@ function InstrumentSearch({
         onChangeText={setQuery}
         onSubmitEditing={selectBestMatch}
       />
-      <ChipScroller>
-        {instrumentTypeSchema.options.map((type) => (
-          <ToggleChip
-            key={type}
-            label={t(`types.${type}`)}
-            isSelected={type === selectedType}
-            onPress={() => setSelectedType(type === selectedType ? null : type)}
-          />
-        ))}
-      </ChipScroller>
+      <MemoizedTypeChips selectedType={selectedType} onChange={setSelectedType} />
       <InstrumentList instruments={matches} isDisabled={isDisabled} onPress={onSelect} />
     </>
   );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -31,42 +31,69 @@ function compareBaskets(left: Basket, right: Basket): number {
   return NUMERIC_COLLATOR.compare(`${left.kind} ${left.name}`, `${right.kind} ${right.name}`);
 }
 
-interface PickerFiltersProps {
-  baskets: readonly Basket[] | undefined;
-  selectedIds: readonly InstrumentId[];
-  isStocksOnly: boolean | undefined;
+interface FilterControls {
   activeFilter: PickerFilter | null;
   onChange: (filter: PickerFilter | null) => void;
 }
 
-export function PickerFilters({
-  baskets = [],
-  selectedIds,
-  isStocksOnly,
+function FilterChip({
+  label,
+  filter,
   activeFilter,
   onChange,
+}: FilterControls & { label: string; filter: PickerFilter }): ReactNode {
+  const isActive = filter.key === activeFilter?.key;
+  return (
+    <ToggleChip
+      label={label}
+      isSelected={isActive}
+      onPress={() => onChange(isActive ? null : filter)}
+    />
+  );
+}
+
+interface BasketChipsProps extends FilterControls {
+  baskets: readonly Basket[] | undefined;
+}
+
+function BasketChips({ baskets = [], ...controls }: BasketChipsProps): ReactNode {
+  return [...baskets]
+    .sort(compareBaskets)
+    .map((basket) => (
+      <FilterChip
+        key={basket.id}
+        label={basket.name}
+        filter={createBasketFilter(basket)}
+        {...controls}
+      />
+    ));
+}
+
+const MemoizedBasketChips = memo(BasketChips);
+
+interface PickerFiltersProps extends BasketChipsProps {
+  selectedIds: readonly InstrumentId[];
+  isStocksOnly: boolean | undefined;
+  /** The hidden row stays mounted, so that clearing the query does not mount every chip again. */
+  showsBasketRow: boolean;
+}
+
+export function PickerFilters({
+  baskets,
+  selectedIds,
+  isStocksOnly,
+  showsBasketRow,
+  ...controls
 }: PickerFiltersProps): ReactNode {
   const { t } = useTranslation('instruments');
-
-  function renderChip(label: string, filter: PickerFilter): ReactNode {
-    const isActive = filter.key === activeFilter?.key;
-    return (
-      <ToggleChip
-        key={filter.key}
-        label={label}
-        isSelected={isActive}
-        onPress={() => onChange(isActive ? null : filter)}
-      />
-    );
-  }
-
-  const selectionChip = renderChip(
-    t('picker.selectedFilter', { count: selectedIds.length }),
-    createSelectionFilter(selectedIds),
+  const selectionChip = (
+    <FilterChip
+      label={t('picker.selectedFilter', { count: selectedIds.length })}
+      filter={createSelectionFilter(selectedIds)}
+      {...controls}
+    />
   );
-  const basketChips = [...baskets]
-    .sort(compareBaskets)
-    .map((basket) => renderChip(basket.name, createBasketFilter(basket)));
+  const basketChips = <MemoizedBasketChips baskets={baskets} {...controls} />;
   if (isStocksOnly)
     return (
       <ChipScroller>
@@ -78,15 +105,18 @@ export function PickerFilters({
     <View>
       <ChipScroller>
         {selectionChip}
-        {TRADABLE_TYPES.map((type) =>
-          renderChip(t(`types.${type}`), {
-            kind: 'type',
-            key: type,
-            matches: (instrument) => instrument.type === type,
-          }),
-        )}
+        {TRADABLE_TYPES.map((type) => (
+          <FilterChip
+            key={type}
+            label={t(`types.${type}`)}
+            filter={{ kind: 'type', key: type, matches: (instrument) => instrument.type === type }}
+            {...controls}
+          />
+        ))}
       </ChipScroller>
-      <ChipScroller>{basketChips}</ChipScroller>
+      <View className={showsBasketRow ? 'flex' : 'hidden'}>
+        <ChipScroller>{basketChips}</ChipScroller>
+      </View>
     </View>
   );
 }

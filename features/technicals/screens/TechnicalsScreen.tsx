@@ -1,28 +1,29 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RelinkBanner } from '@/features/broker';
 import { useInstrument, useQuotes } from '@/features/instruments';
-import { ChoiceBar, IconAction, MessageView, RemoteView, ScreenFrame } from '@/shared/components';
+import { IconAction, MessageView, RemoteView, ScreenFrame } from '@/shared/components';
 import { useIsOnline } from '@/shared/hooks/useIsOnline';
 import { getTradingRestriction } from '@candlewright/core/brokers';
 import { formatInstrumentId } from '@candlewright/core/format';
-import { type Instrument, TIMEFRAMES } from '@candlewright/core/market';
+import type { Instrument } from '@candlewright/core/market';
 
 import { InstrumentHeader } from '../components/InstrumentHeader';
 import { InstrumentSearchButton } from '../components/InstrumentSearchButton';
 import { StarredInstruments } from '../components/StarredInstruments';
-import { TechnicalsReport } from '../components/TechnicalsReport';
+import { TimeframeSection } from '../components/TimeframeSection';
 import { TradeButtons } from '../components/TradeButtons';
-import { useSelection } from '../hooks/useSelection';
+import { useSelectedInstrument } from '../hooks/useSelectedInstrument';
 import { useWatchlist } from '../hooks/useWatchlist';
 
-const TIMEFRAME_CHOICES = TIMEFRAMES.map((value) => ({ value, label: value }));
+// A new quote would otherwise render the open search sheet while the user types.
+const MemoizedInstrumentSearchButton = memo(InstrumentSearchButton);
 
 function TechnicalsView({ headerKind }: { headerKind: 'tab' | 'stack' }): ReactNode {
   const { t } = useTranslation(['technicals', 'common']);
   const isOnline = useIsOnline();
-  const { instrumentId, timeframe, isHydrated, selectInstrument, selectTimeframe } = useSelection();
+  const { instrumentId, isHydrated, selectInstrument } = useSelectedInstrument();
   const { starredIds, toggleStar } = useWatchlist();
   const instrumentSource = useInstrument(instrumentId);
   const quoteBatch = useQuotes(isHydrated ? [instrumentId, ...starredIds] : []).data;
@@ -45,19 +46,7 @@ function TechnicalsView({ headerKind }: { headerKind: 'tab' | 'stack' }): ReactN
     return (
       <>
         <InstrumentHeader instrument={instrument} quoteBatch={quoteBatch} />
-        <ChoiceBar
-          label={t('timeframe')}
-          choices={TIMEFRAME_CHOICES}
-          value={timeframe}
-          onChange={selectTimeframe}
-        />
-        {/* Keyed, so that one instrument's verdict never shows under another's name. */}
-        <TechnicalsReport
-          key={instrument.id}
-          instrument={instrument}
-          timeframe={timeframe}
-          quoteBatch={quoteBatch}
-        />
+        <TimeframeSection instrument={instrument} quoteBatch={quoteBatch} />
       </>
     );
   }
@@ -78,7 +67,7 @@ function TechnicalsView({ headerKind }: { headerKind: 'tab' | 'stack' }): ReactN
       footer={isTradable && <TradeButtons instrumentId={instrumentId} />}
     >
       <RelinkBanner />
-      <InstrumentSearchButton onSelect={selectInstrument} />
+      <MemoizedInstrumentSearchButton onSelect={selectInstrument} />
       <StarredInstruments
         starredIds={starredIds}
         selectedId={instrumentId}
