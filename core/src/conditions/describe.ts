@@ -66,6 +66,8 @@ function describeName({ shortName, name, category, outputs }: IndicatorDefinitio
 function describeSeries({ instrument, offset = 0, timeframe }: IndicatorRef): string {
   return [
     instrument ? ` of ${formatInstrumentId(instrument)}` : '',
+    // Separates a name that ends in a number, such as NIFTY 50, from the offset.
+    instrument && offset > 0 ? ' from' : '',
     offset > 0 ? ` ${offset} ${offset === 1 ? 'bar' : 'bars'} ago` : '',
     timeframe ? ` on the ${TIMEFRAME_ADJECTIVES[timeframe]} chart` : '',
   ].join('');
@@ -92,11 +94,22 @@ function describeIndicator(ref: IndicatorRef): string {
   return ref.source === undefined ? line : `${line} of ${describeSource(ref.source)}`;
 }
 
+/** Returns "the highest high of the previous 20 bars", or null if `ref` has no such wording. */
+function describePriceExtreme(ref: IndicatorRef): string | null {
+  const { key, source, offset = 0 } = ref;
+  if (!['highest', 'lowest'].includes(key) || offset > 1) return null;
+  const sourceText = source === undefined ? 'the close' : describeSource(source);
+  const priceName = /^the (open|high|low|close|volume)$/.exec(sourceText)?.[1];
+  if (!priceName) return null;
+  const bars = `the ${offset === 1 ? 'previous' : 'last'} ${formatParams(ref)[0]} bars`;
+  return `the ${key} ${priceName} of ${bars}${describeSeries({ ...ref, offset: 0 })}`;
+}
+
 const getNumberFormat = once(() => new Intl.NumberFormat('en-IN', { maximumFractionDigits: 10 }));
 
 const SENTENCE_NOTATION: Notation = {
   number: (value) => getNumberFormat().format(value),
-  indicator: (ref) => describeIndicator(ref) + describeSeries(ref),
+  indicator: (ref) => describePriceExtreme(ref) ?? describeIndicator(ref) + describeSeries(ref),
   add: (left, right) => `${left} plus ${right}`,
   subtract: (left, right) => `${left} minus ${right}`,
   multiply: (left, right) => `${left} times ${right}`,

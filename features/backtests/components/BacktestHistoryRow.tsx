@@ -26,6 +26,7 @@ function BacktestOutcome({ backtest }: { backtest: Backtest }): ReactNode {
     );
   }
   const { net, metrics } = backtest.summary;
+  if (metrics.trades === 0) return <StatusPill label={t('noTrades.title')} />;
   return (
     <View className="items-end">
       <AppText variant="strong" isNumeric tone={getSignTone(net.returnPct)}>

@@ -115,7 +115,9 @@ export function listBacktestNotes(backtest: FinishedBacktest, t: TFunction<'back
     shortResults.length > 0 &&
       t('notes.shortHistory', { names: formatResultNames(shortResults, t) }),
     ...listSkipNotes(summary.skippedEntries, t),
-    describeRequiredCapital(results, rules, t),
+    // That cause already states the capital.
+    summary.noTradeCause?.type !== 'insufficientCapital' &&
+      describeRequiredCapital(results, rules, t),
     ...listMarkNotes(backtest, t),
     holdsStockShortOvernight(rules) && t('notes.shortOvernight'),
   ]);

@@ -1,3 +1,4 @@
+import { useRouter } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -6,12 +7,10 @@ import { BacktestSetupSheet } from '@/features/backtests';
 import { ActionButton } from '@/shared/components';
 import type { Strategy } from '@candlewright/core/strategies';
 
-import { DeployModeSheet } from './DeployModeSheet';
-
 export function StrategyFooter({ strategy }: { strategy: Strategy }): ReactNode {
   const { t } = useTranslation('strategies');
-  const [openSheet, setOpenSheet] = useState<'backtest' | 'deploy'>();
-  const closeSheet = () => setOpenSheet(undefined);
+  const router = useRouter();
+  const [isSetupOpen, setIsSetupOpen] = useState(false);
   return (
     <View>
       <View className="flex-row gap-3">
@@ -20,21 +19,20 @@ export function StrategyFooter({ strategy }: { strategy: Strategy }): ReactNode 
           variant="secondary"
           requiresNetwork
           className="flex-[2]"
-          onPress={() => setOpenSheet('deploy')}
+          onPress={() => router.push(`/deploy/${strategy.id}`)}
         />
         <ActionButton
           label={t('detail.backtest')}
           requiresNetwork
           className="flex-[3]"
-          onPress={() => setOpenSheet('backtest')}
+          onPress={() => setIsSetupOpen(true)}
         />
       </View>
       <BacktestSetupSheet
         strategy={strategy}
-        isOpen={openSheet === 'backtest'}
-        onClose={closeSheet}
+        isOpen={isSetupOpen}
+        onClose={() => setIsSetupOpen(false)}
       />
-      <DeployModeSheet strategy={strategy} isOpen={openSheet === 'deploy'} onClose={closeSheet} />
     </View>
   );
 }

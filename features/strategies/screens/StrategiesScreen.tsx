@@ -18,17 +18,18 @@ export function StrategiesScreen(): ReactNode {
   const catalogueSource = useCatalogueStrategies();
   const ownSource = useOwnStrategies();
   const latestBacktests = useLatestReturns();
+  function createStrategy(): void {
+    // Going back from the saved strategy then shows it in the list.
+    selectSegment('mine');
+    router.push('/builder');
+  }
+
   return (
     <ScreenFrame
       title={t('title')}
       headerKind="tab"
       headerActions={
-        <IconAction
-          icon="plus"
-          tone="brand"
-          label={t('create')}
-          onPress={() => router.push('/builder')}
-        />
+        <IconAction icon="plus" tone="brand" label={t('create')} onPress={createStrategy} />
       }
       isScrollable={false}
     >

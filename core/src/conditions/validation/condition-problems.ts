@@ -90,7 +90,9 @@ function checkRefTimeframe(ref: IndicatorRef, enclosing: OperandTimeframe): stri
   const timeframe = ref.timeframe ?? enclosing;
   if (compareTimeframes(timeframe, enclosing) < 0) {
     const advice =
-      timeframe === '1m' ? '1m is one minute; one month is 1M' : `Use ${enclosing} or longer`;
+      timeframe === '1m'
+        ? '1m is one minute; one month is 1M'
+        : `Use ${enclosing} or longer here, or shorten that time frame`;
     return `${timeframe} is shorter than the ${enclosing} time frame it is used in. ${advice}`;
   }
   const { shortName, isIntradayOnly, parameters } = getIndicator(ref.key);

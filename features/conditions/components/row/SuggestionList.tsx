@@ -25,14 +25,16 @@ export function SuggestionList({ suggestions, onSelect }: SuggestionListProps): 
           <AppText variant="strong" numberOfLines={1} className="text-[14px] leading-[20px]">
             {suggestion.text}
           </AppText>
-          <AppText
-            variant="caption"
-            tone="muted"
-            numberOfLines={1}
-            className="text-[12px] leading-[16px]"
-          >
-            {suggestion.detail}
-          </AppText>
+          {suggestion.detail.toLowerCase() !== suggestion.text.toLowerCase() && (
+            <AppText
+              variant="caption"
+              tone="muted"
+              numberOfLines={1}
+              className="text-[12px] leading-[16px]"
+            >
+              {suggestion.detail}
+            </AppText>
+          )}
         </Pressable>
       ))}
     </View>
