@@ -13,6 +13,7 @@ import {
   Pressable,
   ScrollView,
   StyleSheet,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Modal from 'react-native-modal';
@@ -59,6 +60,7 @@ export function BottomSheet({
 }: BottomSheetProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const windowSize = useWindowDimensions();
   // A modal would otherwise stay above a screen that is pushed from inside it.
   const isScreenFocused = useIsFocused();
   const durationMs = useReducedMotion() ? 1 : ANIMATION_MS;
@@ -82,6 +84,8 @@ export function BottomSheet({
       customBackdrop={
         <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       }
+      deviceWidth={windowSize.width}
+      deviceHeight={windowSize.height}
       backdropOpacity={0.55}
       animationInTiming={durationMs}
       animationOutTiming={durationMs}
