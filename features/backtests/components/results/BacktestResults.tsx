@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { ActionButton, Expander, Notice, Panel, ValueRow } from '@/shared/components';
+import { ActionButton, Expander, AppText, Notice, Panel, ValueRow } from '@/shared/components';
 import type { FinishedBacktest } from '@candlewright/core/backtests';
 import type { InstrumentId } from '@candlewright/core/market';
 
@@ -38,13 +38,15 @@ export function BacktestResults({ backtest }: { backtest: FinishedBacktest }): R
 
   return (
     <>
-      <HeadlinePanel backtest={backtest} />
-      {noTradeCause && (
-        <Notice
-          kind="warning"
-          title={t('noTrades.title')}
-          message={describeNoTradeCause(noTradeCause, backtest.rules, t)}
-        />
+      {noTradeCause ? (
+        <Panel className="gap-1">
+          <AppText role="heading" variant="display">
+            {t('noTrades.title')}
+          </AppText>
+          <AppText tone="muted">{describeNoTradeCause(noTradeCause, backtest.rules, t)}</AppText>
+        </Panel>
+      ) : (
+        <HeadlinePanel backtest={backtest} />
       )}
       {isIncomplete && coverage && (
         <Notice

@@ -29,7 +29,7 @@ export function HeadlinePanel({ backtest }: { backtest: FinishedBacktest }): Rea
         })}
       />
       <FigureGrid isFilled figures={comparisons} />
-      {hasNextOpenReturn && metrics.trades > 0 && (
+      {hasNextOpenReturn && (
         <AppText variant="caption" tone="muted">
           {t('headline.nextOpenHint')}
         </AppText>
