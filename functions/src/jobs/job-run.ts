@@ -1,6 +1,7 @@
 import { setMaxListeners } from 'node:events';
 
 import type { Job } from '@candlewright/core/jobs';
+import { Mutex } from 'es-toolkit';
 import type { DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
@@ -32,17 +33,22 @@ export function startJobRun(
   setMaxListeners(Infinity, signal);
   let progress = job.progress;
   let storedProgress = progress;
+  // Overlapping commits would conflict, and a large one would then be sent twice.
+  const commitMutex = new Mutex();
 
   async function commit(update: JobUpdate): Promise<void> {
+    await commitMutex.acquire();
     const updatedJob = await updatePendingJob(context, reference, ({ attempt }) =>
       attempt === job.attempt ? update : null,
-    );
+    ).finally(() => commitMutex.release());
     if (updatedJob) return;
     controller.abort();
     throw new Error(`Attempt ${job.attempt} no longer owns ${reference.path}`);
   }
 
   function storeProgress(): void {
+    // The commit in flight renews the heartbeat.
+    if (commitMutex.isLocked) return;
     storedProgress = progress;
     commit({ fields: { progress } }).catch((error: unknown) => {
       if (!controller.signal.aborted)
