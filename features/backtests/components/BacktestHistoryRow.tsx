@@ -26,7 +26,12 @@ function BacktestOutcome({ backtest }: { backtest: Backtest }): ReactNode {
     );
   }
   const { net, metrics } = backtest.summary;
-  if (metrics.trades === 0) return <StatusPill label={t('noTrades.title')} />;
+  if (metrics.trades === 0)
+    return (
+      <AppText variant="caption" tone="muted">
+        {t('noTrades.title')}
+      </AppText>
+    );
   return (
     <View className="items-end">
       <AppText variant="strong" isNumeric tone={getSignTone(net.returnPct)}>
