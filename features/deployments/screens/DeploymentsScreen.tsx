@@ -53,9 +53,10 @@ function DeploymentList({ deployments }: { deployments: readonly Deployment[] })
 
 export function DeploymentsScreen(): ReactNode {
   const { t } = useTranslation('deployments');
+  const source = useDeployments();
   return (
-    <ScreenFrame title={t('list.title')} headerKind="tab" isScrollable={false}>
-      <RemoteView source={useDeployments()}>
+    <ScreenFrame title={t('list.title')} headerKind="tab" isScrollable={!source.data?.length}>
+      <RemoteView source={source}>
         {(deployments) =>
           deployments.length > 0 ? <DeploymentList deployments={deployments} /> : <NoDeployments />
         }
