@@ -194,3 +194,17 @@ test('an open order says that it no longer updates after another account is link
 
   await expect(getVisibleText(page, /no longer linked/)).toBeVisible();
 });
+
+test('a ticket opens as live after the broker was linked on another device', async ({
+  page,
+  user,
+}) => {
+  await signIn(page, user, TICKET_PATH);
+  await expect(getButton(page, /^Submit paper/)).toBeVisible();
+  await page.goto('about:blank');
+  await linkSimulatedBroker(getStackContext(), user.userId, 'upstox');
+
+  await page.goto(TICKET_PATH);
+
+  await expect(getButton(page, 'Submit buy order')).toBeVisible();
+});
