@@ -31,11 +31,6 @@ export function fetchStackStatus(host?: string): Promise<StackStatus> {
   return requestJson(`${getServiceUrl('control', host)}/status`);
 }
 
-export async function fetchStackTime(): Promise<number> {
-  const { clockOffsetMs } = await fetchStackStatus();
-  return Date.now() + clockOffsetMs;
-}
-
 /** Moves the clock of the app, the functions and the simulated broker forward. */
 export async function advanceStackClock(durationMs: number): Promise<void> {
   await requestJson(`${getServiceUrl('control')}/clock/advance`, { durationMs });

@@ -2,4 +2,3 @@ export { ConditionGroupEditor } from './components/ConditionGroupEditor';
 export { ConditionSummary } from './components/ConditionSummary';
 export { ConditionValues } from './components/ConditionValues';
 export { RulesSummary } from './components/RulesSummary';
-export { useParseOptions } from './hooks/useParseOptions';

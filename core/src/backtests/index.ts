@@ -1,10 +1,5 @@
 export * from './backtest';
-export {
-  type DateRange,
-  getPresetRange,
-  getRangeOptions,
-  type RangePreset,
-} from './backtest-range';
+export { type DateRange, getPresetRange, getRangeOptions } from './backtest-range';
 export * from './backtest-setup';
 export * from './result-parts';
 export * from './trade-pages';

@@ -121,7 +121,7 @@ const SENTENCE_NOTATION: Notation = {
 };
 
 /** Returns a noun phrase: "the high 1 bar ago". */
-export function describeOperand(operand: Operand): string {
+function describeOperand(operand: Operand): string {
   return renderOperand(operand, SENTENCE_NOTATION);
 }
 

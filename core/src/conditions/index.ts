@@ -19,15 +19,9 @@ export * from './editor/parameter-hint';
 export * from './editor/parse-draft';
 export * from './editor/suggestions';
 export * from './editor/tree-edits';
-export { COMPARATOR_TEXT, formatCondition, formatConditionGroup, formatOperand } from './format';
+export { formatCondition, formatConditionGroup, formatOperand } from './format';
 export { getRefOutput, hasUnit } from './indicator-ref';
-export {
-  LIMIT_MESSAGES,
-  MAX_CONDITION_LENGTH,
-  MAX_CONDITIONS,
-  MAX_GROUP_DEPTH,
-  MAX_OFFSET,
-} from './limits';
+export { LIMIT_MESSAGES, MAX_CONDITION_LENGTH, MAX_CONDITIONS, MAX_GROUP_DEPTH } from './limits';
 export { createIndicatorRef, normalizeCondition, normalizeConditionGroup } from './normalize';
 export * from './text/parse';
 export type { ParseOptions } from './text/parse-options';

@@ -1,4 +1,4 @@
-export type { CandleLookup, EvaluationContext } from './chart';
+export type { EvaluationContext } from './chart';
 export * from './condition-snapshot';
 export * from './data-requirements';
 export * from './evaluator';

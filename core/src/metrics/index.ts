@@ -2,9 +2,4 @@ export type { BacktestSettings } from './comparisons';
 export * from './compute-backtest-report';
 export { calculateDrawdownPct } from './drawdown';
 export * from './report-schemas';
-export {
-  calculateNetPnl,
-  type CostSettings,
-  createCostCalculator,
-  DEFAULT_SLIPPAGE_PCT,
-} from './trade-costs';
+export { calculateNetPnl, createCostCalculator, DEFAULT_SLIPPAGE_PCT } from './trade-costs';

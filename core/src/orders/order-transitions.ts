@@ -117,7 +117,7 @@ export function applyBookExpiry(order: Order, now: number): Order {
   return hasExpired ? applyChanges(order, { placement: 'unresolved' }, now) : order;
 }
 
-export function isCancelRequested(order: Order): boolean {
+function isCancelRequested(order: Order): boolean {
   return order.isActive && order.timeline.at(-1)?.kind === 'cancelRequested';
 }
 

@@ -3,5 +3,5 @@ export { createFileSource } from './file-source';
 export * from './listing';
 export * from './market';
 export { SEEDED_SOURCE } from './seeded-source';
-export { SIMULATED_INDEX_BASKETS, SIMULATED_STOCKS } from './stock-list';
+export { SIMULATED_STOCKS } from './stock-list';
 export * from './trading-symbol';

@@ -13,7 +13,6 @@ export {
   type FeedCapacity,
   getFeedCapacity,
 } from './rate-limit/broker-permits';
-export type { RequestPriority } from './rate-limit/permit-log';
 export {
   type BrokerConnection,
   connectLink,

@@ -5,9 +5,9 @@ export type {
   LoadedCandles,
 } from './candle-requests';
 export { toCandleRows } from './candle-rows';
-export { type ContractExpiries, readContractExpiries } from './contract-expiries';
+export { readContractExpiries } from './contract-expiries';
 export { type Feed, openFeed } from './feed';
-export { type InstrumentMaster, toInstrument } from './instrument-master';
+export { type InstrumentMaster } from './instrument-master';
 export { loadInstrumentMaster } from './instrument-master-store';
 export type { QuoteBatch } from './load-quotes';
 export { createMarketDataFunctions } from './market-data-functions';

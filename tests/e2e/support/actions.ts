@@ -28,7 +28,3 @@ export async function signIn(page: Page, { email }: { email: string }, path?: st
   await page.waitForURL(/link-broker|technicals/);
   if (path) await page.goto(path);
 }
-
-export async function openTab(page: Page, name: string) {
-  await page.getByRole('tab', { name }).click();
-}
