@@ -135,21 +135,6 @@ export const KITE_SAMPLE_CHECKS: SampleChecks = {
     });
   },
 
-  async "an order's history ends in its current state"(context) {
-    context.serveSample('GET /orders/171229000724687', 'order_info.json');
-    const history = await context.broker.fetchOrderHistory(
-      ACCESS,
-      await fetchMaster(context),
-      '171229000724687',
-    );
-    assert.equal(
-      history.map(({ status }) => status).join(' '),
-      'pending pending pending open open open open open',
-    );
-    assertFields(history[0], { instrumentId: 'NSE:SBIN', limitPrice: 300 });
-    assertFields(history[7], { limitPrice: 300.1 });
-  },
-
   async 'a placed order has an id'(context) {
     const instrument = getInstrument(await fetchMaster(context), 'NSE:INFY');
     context.serveSample('POST /orders/regular', 'order_response.json');

@@ -146,12 +146,6 @@ export interface Broker {
   cancelOrder: (access: BrokerAccess, brokerOrderId: string) => Promise<void>;
   /** Returns today's orders only, including those placed elsewhere. */
   fetchOrders: AccountReader<BrokerOrder>;
-  /** Returns one snapshot per state, oldest first; the last is the current state. */
-  fetchOrderHistory: (
-    access: BrokerAccess,
-    master: readonly BrokerInstrument[],
-    brokerOrderId: string,
-  ) => Promise<BrokerOrder[]>;
   /** Returns null for a body that is malformed, is not about an order or fails its checksum. */
   parsePostback: (rawBody: string) => PostbackCue | null;
 

@@ -50,20 +50,6 @@ describe.each(brokerIdSchema.options)('%s', (brokerId) => {
       ]);
     });
 
-    it('a history runs from pending to the current state', async () => {
-      const brokerOrderId = await account.placeOrder(STOCK_ID);
-      const history = await fixture.broker.fetchOrderHistory(
-        account.access,
-        fixture.master,
-        brokerOrderId,
-      );
-      expect([...new Set(history.map(({ status }) => status))]).toEqual([
-        'pending',
-        'open',
-        'complete',
-      ]);
-    });
-
     it('an open order takes a new price and quantity', async () => {
       const brokerOrderId = await account.placeOrder(STOCK_ID, { limitPrice: 2900 });
       await fixture.broker.modifyOrder(account.access, {
@@ -95,12 +81,6 @@ describe.each(brokerIdSchema.options)('%s', (brokerId) => {
       await expect(fixture.broker.cancelOrder(account.access, brokerOrderId)).rejects.toMatchObject(
         { kind: 'refused' },
       );
-    });
-
-    it('the history of an unknown order is refused', async () => {
-      await expect(
-        fixture.broker.fetchOrderHistory(account.access, fixture.master, '1'),
-      ).rejects.toMatchObject({ kind: 'refused' });
     });
 
     it("a rejection has the broker's reason verbatim", async () => {

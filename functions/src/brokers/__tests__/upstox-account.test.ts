@@ -127,19 +127,6 @@ describe('orders', () => {
     });
     expect(order).toMatchObject({ instrumentId: null, brokerSymbol: 'NIFTY27JAN26000CE' });
   });
-
-  it('a history ends in its final state, whatever the order of its rows', async () => {
-    server.setReplies(
-      'GET /v2/order/history',
-      createSuccess([
-        { ...ORDER_ROW, status: 'complete', order_timestamp: '2027-01-08 10:00:01' },
-        { ...ORDER_ROW, status: 'open', order_timestamp: '2027-01-08 10:00:01' },
-        { ...ORDER_ROW, status: 'open pending', order_timestamp: '2027-01-08 10:00:00' },
-      ]),
-    );
-    const history = await server.brokers.upstox.fetchOrderHistory(ACCESS, MASTER, '1');
-    expect(history.map(({ status }) => status)).toEqual(['pending', 'open', 'complete']);
-  });
 });
 
 describe('a position', () => {

@@ -6,7 +6,7 @@ import { createKiteClient } from './kite-client';
 import { fetchInstruments } from './kite-instruments';
 import { KITE_LIMITS } from './kite-limits';
 import { fetchCandles, fetchQuotes, hasContinuousHistory } from './kite-market-data';
-import { fetchOrderHistory, fetchOrders } from './kite-order-book';
+import { fetchOrders } from './kite-order-book';
 import { cancelOrder, modifyOrder, placeOrder } from './kite-order-entry';
 import {
   fetchFunds,
@@ -44,8 +44,6 @@ export function createKiteBroker(settings: KiteSettings): Broker {
     modifyOrder: (access, modification) => modifyOrder(createClient(access), modification),
     cancelOrder: (access, brokerOrderId) => cancelOrder(createClient(access), brokerOrderId),
     fetchOrders: (access, master) => fetchOrders(createClient(access), master),
-    fetchOrderHistory: (access, master, brokerOrderId) =>
-      fetchOrderHistory(createClient(access), master, brokerOrderId),
     parsePostback: (rawBody) => parsePostback(settings, rawBody),
 
     fetchPositions: (access, master) => fetchPositions(createClient(access), master),

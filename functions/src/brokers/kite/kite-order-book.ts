@@ -36,36 +36,19 @@ export async function fetchOrders(
     requestClass: 'other',
     replySchema: orderBookReplySchema,
   });
-  return pricePartialFills(client, '/trades', toBrokerOrders(rows, master));
-}
-
-export async function fetchOrderHistory(
-  client: HttpClient,
-  master: readonly BrokerInstrument[],
-  brokerOrderId: string,
-): Promise<BrokerOrder[]> {
-  const snapshots = toBrokerOrders(await fetchHistoryRows(client, brokerOrderId), master);
-  return pricePartialFills(
-    client,
-    `/orders/${encodeURIComponent(brokerOrderId)}/trades`,
-    snapshots,
-  );
+  return pricePartialFills(client, toBrokerOrders(rows, master));
 }
 
 export async function fetchCurrentOrderRow(
   client: HttpClient,
   brokerOrderId: string,
 ): Promise<KiteOrderRow> {
-  const rows = await fetchHistoryRows(client, brokerOrderId);
-  return rows[rows.length - 1];
-}
-
-function fetchHistoryRows(client: HttpClient, brokerOrderId: string): Promise<KiteOrderRow[]> {
-  return client.sendRequest({
+  const rows = await client.sendRequest({
     path: `/orders/${encodeURIComponent(brokerOrderId)}`,
     requestClass: 'other',
     replySchema: historyReplySchema,
   });
+  return rows[rows.length - 1];
 }
 
 function toBrokerOrders(rows: KiteOrderRow[], master: readonly BrokerInstrument[]): BrokerOrder[] {
@@ -85,12 +68,11 @@ function isPartlyFilled(order: BrokerOrder): boolean {
 /** Kite promises `average_price` only for a complete order, so the others' comes from the trades. */
 async function pricePartialFills(
   client: HttpClient,
-  tradesPath: string,
   orders: BrokerOrder[],
 ): Promise<BrokerOrder[]> {
   if (!orders.some(isPartlyFilled)) return orders;
   const trades = await client.sendRequest({
-    path: tradesPath,
+    path: '/trades',
     requestClass: 'other',
     replySchema: tradesReplySchema,
   });

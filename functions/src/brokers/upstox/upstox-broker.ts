@@ -6,7 +6,7 @@ import { createUpstoxClient } from './upstox-client';
 import { fetchInstruments } from './upstox-instruments';
 import { UPSTOX_LIMITS } from './upstox-limits';
 import { fetchCandles, fetchQuotes } from './upstox-market-data';
-import { fetchOrderHistory, fetchOrders } from './upstox-order-book';
+import { fetchOrders } from './upstox-order-book';
 import { cancelOrder, modifyOrder, placeOrder } from './upstox-order-entry';
 import { fetchFunds, fetchHoldings, fetchPositions } from './upstox-portfolio';
 import {
@@ -39,8 +39,6 @@ export function createUpstoxBroker(settings: UpstoxSettings, redirectUrl: string
     modifyOrder: (access, modification) => modifyOrder(createClient(access), modification),
     cancelOrder: (access, brokerOrderId) => cancelOrder(createClient(access), brokerOrderId),
     fetchOrders: (access, master) => fetchOrders(createClient(access), master),
-    fetchOrderHistory: (access, master, brokerOrderId) =>
-      fetchOrderHistory(createClient(access), master, brokerOrderId),
     parsePostback,
 
     fetchPositions: (access, master) => fetchPositions(createClient(access), master),

@@ -1,5 +1,4 @@
-import { type BrokerOrder, isFinalOrderStatus } from '@candlewright/core/brokers';
-import { sortBy } from 'es-toolkit';
+import { type BrokerOrder } from '@candlewright/core/brokers';
 import { z } from 'zod';
 
 import type { BrokerInstrument } from '../broker';
@@ -21,7 +20,6 @@ const upstoxOrderRowSchema = orderRowSchema.extend({
 type UpstoxOrderRow = z.infer<typeof upstoxOrderRowSchema>;
 
 const orderBookReplySchema = unwrapEnvelope(z.array(upstoxOrderRowSchema));
-const historyReplySchema = unwrapEnvelope(z.array(upstoxOrderRowSchema).min(1));
 const detailsReplySchema = unwrapEnvelope(upstoxOrderRowSchema);
 
 export async function fetchOrders(
@@ -29,24 +27,6 @@ export async function fetchOrders(
   master: readonly BrokerInstrument[],
 ): Promise<BrokerOrder[]> {
   return toBrokerOrders(await fetchOrderRows(client), master);
-}
-
-export async function fetchOrderHistory(
-  client: HttpClient,
-  master: readonly BrokerInstrument[],
-  brokerOrderId: string,
-): Promise<BrokerOrder[]> {
-  const rows = await client.sendRequest({
-    path: '/v2/order/history',
-    query: { order_id: brokerOrderId },
-    requestClass: 'other',
-    replySchema: historyReplySchema,
-  });
-  // Upstox promises no row order, and several states can share a second.
-  return sortBy(toBrokerOrders(rows, master), [
-    ({ status }) => Number(isFinalOrderStatus(status)),
-    ({ time }) => time ?? 0,
-  ]);
 }
 
 export function fetchOrderRows(client: HttpClient): Promise<UpstoxOrderRow[]> {
