@@ -29,6 +29,8 @@ function createNodeProject(displayName, roots) {
     displayName,
     roots,
     testEnvironment: 'node',
+    // Looking up a global in Jest's sandbox is slow enough to dominate numeric loops.
+    sandboxInjectedGlobals: ['Math', 'Number', 'Float64Array', 'Object', 'Array'],
     modulePathIgnorePatterns: ['<rootDir>/dev/cache', '<rootDir>/functions/dist'],
     testMatch: ['**/*.test.ts'],
     transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
@@ -59,6 +61,7 @@ function createAppProject(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  maxWorkers: '100%',
   projects: [
     createNodeProject('node', ['core/src', 'functions', 'dev']),
     createAppProject('ios'),

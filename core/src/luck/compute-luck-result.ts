@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
 
 import { toExchangeDate } from '../market';
 import type { PreparedBacktest } from '../simulation';
@@ -8,14 +8,17 @@ import { rankAgainstChance } from './chance';
 import { measureDependence } from './dependence';
 import { GRID_CELLS } from './level-grid';
 import type { LuckResult, PeriodOutcomes } from './luck-result';
-import { RandomRunSampler } from './random-runs';
+import { type RandomRun, RandomRunSampler } from './random-runs';
 import { resampleDays } from './resampling';
 import { chooseRunCount } from './run-count';
 import { type MarketLoader, simulateCell, splitBacktest } from './sensitivity';
 
+/** Bounds the work between two progress reports. */
+const TRADES_PER_BATCH = 200_000;
+
 interface LuckOptions {
   loadMarket: MarketLoader;
-  /** Awaited after each simulation, so that the caller can yield to its event loop or abort. */
+  /** Awaited between simulations, so that the caller can yield to its event loop or abort. */
   onProgress: (completedFraction: number) => Promise<void>;
 }
 
@@ -50,7 +53,14 @@ export async function computeLuckResult(
     };
   }
 
-  const randomRuns = await mapWithProgress(range(runCount), () => sampler.drawRun());
+  const randomRuns: RandomRun[] = [];
+  const batchSize = Math.ceil(TRADES_PER_BATCH / Math.max(report.trades.length, 1));
+  for (const batch of chunk(range(runCount), batchSize)) {
+    randomRuns.push(...sampler.drawRuns(batch.length));
+    completedCount += batch.length;
+    await onProgress(completedCount / simulationCount);
+  }
+
   const closingEquities = report.days.map(({ equity }) => equity);
   return {
     returnPct: report.summary.net.returnPct,

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit';
+import { range, sumBy } from 'es-toolkit';
 
 import type { Baseline } from './baseline';
 import { type EntryPattern, groupEntryPatterns } from './entry-patterns';
@@ -34,6 +34,15 @@ function moveEntries(
   };
 }
 
+function sumParts(parts: readonly RandomRun[]): RandomRun {
+  return {
+    tradeCount: sumBy(parts, ({ tradeCount }) => tradeCount),
+    pnl: sumBy(parts, ({ pnl }) => pnl),
+    holdBars: sumBy(parts, ({ holdBars }) => holdBars),
+    holdSteps: sumBy(parts, ({ holdSteps }) => holdSteps),
+  };
+}
+
 /**
  * Repeats a backtest with its entries moved to random times and instruments.
  *
@@ -51,24 +60,25 @@ export class RandomRunSampler {
     this.patternGroups = groupEntryPatterns(baseline);
   }
 
-  drawRun(): RandomRun {
-    const permutation = drawTimePermutation(this.generator);
-    const parts = this.patternGroups.flatMap((patterns) =>
-      shuffleItems(patterns, this.generator).map((source, index) =>
-        moveEntries(source, patterns[index].table, permutation),
-      ),
+  /** Works through one instrument at a time, so that its candles stay in the CPU's cache. */
+  drawRuns(runCount: number): RandomRun[] {
+    const draws = range(runCount).map(() => ({
+      permutation: drawTimePermutation(this.generator),
+      sources: this.patternGroups.flatMap((patterns) => shuffleItems(patterns, this.generator)),
+    }));
+    const partsByInstrument = this.patternGroups
+      .flat()
+      .map(({ table }, index) =>
+        draws.map(({ permutation, sources }) => moveEntries(sources[index], table, permutation)),
+      );
+    return range(runCount).map((runIndex) =>
+      sumParts(partsByInstrument.map((parts) => parts[runIndex])),
     );
-    return {
-      tradeCount: sumBy(parts, ({ tradeCount }) => tradeCount),
-      pnl: sumBy(parts, ({ pnl }) => pnl),
-      holdBars: sumBy(parts, ({ holdBars }) => holdBars),
-      holdSteps: sumBy(parts, ({ holdSteps }) => holdSteps),
-    };
   }
 
   /** Draws a pilot run, because random entries can be held far longer than the strategy's. */
   estimateWorkload(): RunWorkload {
-    const { tradeCount, holdSteps } = this.drawRun();
+    const [{ tradeCount, holdSteps }] = this.drawRuns(1);
     return {
       tradeCount,
       stepsPerTrade: holdSteps / Math.max(tradeCount, 1),

@@ -60,13 +60,15 @@ export class TradeTable {
   private simulateRows(rowIndices: Int32Array): void {
     if (rowIndices.length === 0) return;
     const { backtest, instrument, capital } = this;
+    const { bars, steps } = instrument;
     const entryBarIndices = rowIndices.map((rowIndex) => this.barIndices[rowIndex]);
     const trades = simulateIsolatedTrades(backtest, { ...instrument, entryBarIndices }, capital);
     rowIndices.forEach((rowIndex, tradeIndex) => {
       const trade = trades[tradeIndex];
       this.pnlPct[rowIndex] = trade.pnlPct;
-      this.holdBars[rowIndex] = countHeldCandles(instrument.bars, trade);
-      this.holdSteps[rowIndex] = countHeldCandles(instrument.steps, trade);
+      this.holdBars[rowIndex] = countHeldCandles(bars, trade);
+      this.holdSteps[rowIndex] =
+        steps === bars ? this.holdBars[rowIndex] : countHeldCandles(steps, trade);
     });
   }
 }

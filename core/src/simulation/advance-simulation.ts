@@ -8,7 +8,6 @@ import { calculateStopPrice, calculateTargetPrice, type LevelRules } from './exi
 import {
   type PreparedInstrument,
   prepareInstrument,
-  type SignalSource,
   type SimulationMarket,
 } from './prepare-instrument';
 import { runSimulation } from './run-simulation';
@@ -31,8 +30,6 @@ export interface AdvanceInput {
   state: SimulationState;
   /** When the deployment started or last resumed. Bars closed by then give no entry. */
   startTime: number;
-  /** Lets deployments share signals. It must have the same `asOf` and time frame. */
-  evaluator?: { evaluateInstrument: (instrumentId: InstrumentId) => SignalSource };
 }
 
 function cloneState(state: SimulationState): SimulationState {
@@ -46,14 +43,14 @@ function cloneState(state: SimulationState): SimulationState {
 /** Prepares only what lies past each instrument's cursor. */
 function prepareUnprocessed(input: AdvanceInput): PreparedInstrument[] {
   const { rules, market, state } = input;
-  const evaluator = input.evaluator ?? createEvaluator({ ...market, timeframe: rules.timeframe });
+  const evaluator = createEvaluator({ ...market, timeframe: rules.timeframe });
   return rules.instruments.flatMap((instrumentId) => {
     const contract = market.getContract(instrumentId);
     if (!contract) return [];
     const { cursor, openTrade } = state.instruments[instrumentId] ?? createInstrumentState();
     const startTime = openTrade ? cursor : Math.max(cursor, input.startTime);
-    const signalSource = evaluator.evaluateInstrument(instrumentId);
-    return [prepareInstrument({ rules, market, instrumentId, contract, signalSource, startTime })];
+    const evaluation = evaluator.evaluateInstrument(instrumentId);
+    return [prepareInstrument({ rules, market, instrumentId, contract, evaluation, startTime })];
   });
 }
 

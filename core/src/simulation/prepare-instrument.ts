@@ -33,8 +33,6 @@ export interface SimulationMarket {
   getExpiryRecord?: (instrumentId: InstrumentId) => ExpiryRecord | undefined;
 }
 
-export type SignalSource = Pick<InstrumentEvaluation, 'bars' | 'computeSignals'>;
-
 /** All that the simulator reads of one instrument. It does not depend on stops, targets or sizing. */
 export interface PreparedInstrument {
   instrumentId: InstrumentId;
@@ -88,23 +86,24 @@ interface PreparationInput {
   market: SimulationMarket;
   instrumentId: InstrumentId;
   contract: Instrument;
-  signalSource: SignalSource;
+  evaluation: InstrumentEvaluation;
   /** Bars that close before this only warm up the indicators. */
   startTime: number;
 }
 
 export function prepareInstrument(input: PreparationInput): PreparedInstrument {
-  const { rules, market, instrumentId, contract, signalSource, startTime } = input;
+  const { rules, market, instrumentId, contract, evaluation, startTime } = input;
   const { timeframe, entry, exit } = rules;
   const schedule = market.getSchedule(instrumentId);
   const expiryRecord = market.getExpiryRecord?.(instrumentId);
 
-  const warmUpBarCount = sliceClosedBars(signalSource.bars, timeframe, schedule, startTime - 1).time
+  const warmUpBarCount = sliceClosedBars(evaluation.bars, timeframe, schedule, startTime - 1).time
     .length;
-  const candles = sliceCandles(signalSource.bars, warmUpBarCount);
+  const candles = sliceCandles(evaluation.bars, warmUpBarCount);
   const bars = createTimedCandles(candles, timeframe, schedule);
-  const entrySignals = signalSource.computeSignals(entry).subarray(warmUpBarCount);
-  const exitSignals = exit && signalSource.computeSignals(exit).subarray(warmUpBarCount);
+  const entrySignals = evaluation.computeSignals(entry).subarray(warmUpBarCount);
+  const exitSignals = exit && evaluation.computeSignals(exit).subarray(warmUpBarCount);
+  evaluation.releaseMemory();
 
   return {
     instrumentId,

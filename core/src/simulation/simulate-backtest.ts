@@ -63,17 +63,17 @@ export function prepareBacktest(
   const instruments = rules.instruments.flatMap((instrumentId) => {
     const contract = market.getContract(instrumentId);
     if (!contract) return [];
-    const signalSource = evaluator.evaluateInstrument(instrumentId);
-    const instrument = prepareInstrument({
-      rules,
-      market,
-      instrumentId,
-      contract,
-      signalSource,
-      startTime,
-    });
-    signalSource.releaseMemory();
-    return [instrument];
+    const evaluation = evaluator.evaluateInstrument(instrumentId);
+    return [
+      prepareInstrument({
+        rules,
+        market,
+        instrumentId,
+        contract,
+        evaluation,
+        startTime,
+      }),
+    ];
   });
   return { rules, startTime, endTime: market.asOf, instruments };
 }

@@ -156,7 +156,15 @@ function buildScan(): Scan {
 export async function buildDocuments(): Promise<Record<string, object>> {
   const order = createLiveOrder(
     USER.id,
-    { key: 'key1', instrumentId: STOCK.id, side: 'buy', qty: 10, price: 900, product: 'delivery' },
+    {
+      key: 'key1',
+      instrumentId: STOCK.id,
+      side: 'buy',
+      qty: 10,
+      price: 900,
+      product: 'delivery',
+      isExit: false,
+    },
     { account: BROKER_STATUS, opensAt: null },
     NOW,
   );

@@ -14,7 +14,7 @@ const RUN_COUNT = 39;
 function beatsChance(scenario: Scenario): boolean {
   const baseline = createBaseline(scenario);
   const sampler = new RandomRunSampler(baseline);
-  const runs = range(RUN_COUNT).map(() => sampler.drawRun());
+  const runs = sampler.drawRuns(RUN_COUNT);
   return (
     calculateBeatenPct(
       rankAgainstChance(baseline.report.trades, runs, baseline.settings.capital),

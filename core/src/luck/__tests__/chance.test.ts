@@ -53,7 +53,7 @@ test.each([
 ])("every random run makes the backtest's number of trades, with %s", (_, rules) => {
   const baseline = createBaseline(createWalkScenario(WALKS, rules));
   const sampler = new RandomRunSampler(baseline);
-  const tradeCounts = range(50).map(() => sampler.drawRun().tradeCount);
+  const tradeCounts = sampler.drawRuns(50).map(({ tradeCount }) => tradeCount);
   expect(uniq(tradeCounts)).toEqual([baseline.report.trades.length]);
 });
 
@@ -68,7 +68,7 @@ describe('when only the first instrument had signals', () => {
       [otherId]: { '1D': createDays(otherBars) },
     };
     const sampler = new RandomRunSampler(createBaseline({ candles }));
-    return range(400).filter(() => sampler.drawRun().pnl > 0).length / 400;
+    return sampler.drawRuns(400).filter(({ pnl }) => pnl > 0).length / 400;
   }
 
   test('a second stock gets half of the random entries', () => {
@@ -107,7 +107,7 @@ test('a random trade has the exits and the size of the trade that it replaces', 
   // From any entry, the next day opens 10% higher, beyond the target of 4%.
   const bars = range(10).map((index) => createFlatBar(100 * 1.1 ** index, index === 0 ? ENTRY : 0));
   const sampler = new RandomRunSampler(createBaseline(createDayScenario(bars)));
-  for (const run of range(20).map(() => sampler.drawRun())) {
+  for (const run of sampler.drawRuns(20)) {
     expect(run).toMatchObject({ pnl: expect.closeTo(10), holdBars: 1 });
   }
 });

@@ -12,7 +12,6 @@ import {
   type SimulationMarket,
   type SimulationState,
 } from '@candlewright/core/simulation';
-import { memoize } from 'es-toolkit';
 import * as logger from 'firebase-functions/logger';
 
 import { buildSignals } from './build-signals';
@@ -83,18 +82,13 @@ function computeAdvance(check: LoadedCheck, now: number): Advance {
 
   function advanceUntil(asOf: number): Pick<Advance, 'simulation' | 'signals'> {
     const market = { ...fullMarket, asOf };
-    const evaluator = {
-      evaluateInstrument: memoize(
-        createEvaluator({ ...market, timeframe: rules.timeframe }).evaluateInstrument,
-      ),
-    };
+    const evaluator = createEvaluator({ ...market, timeframe: rules.timeframe });
     const { state, events } = advanceSimulation({
       rules,
       capital,
       market,
       state: initialState,
       startTime: runningSince,
-      evaluator,
     });
     return {
       simulation: state,

@@ -2,7 +2,7 @@ import type { Deployment } from '@candlewright/core/deployments';
 import { DAY_MS } from '@candlewright/core/market';
 import type { PushPayload } from '@candlewright/core/notifications';
 import { COLLECTIONS } from '@candlewright/core/storage';
-import { chunk, memoize, sortBy } from 'es-toolkit';
+import { chunk, limitAsync, memoize, sortBy } from 'es-toolkit';
 import { type Firestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
@@ -16,6 +16,8 @@ import { decideCheck } from './decide-check';
 import { loadChecks, type LoadedCheck } from './load-checks';
 
 const DEPLOYMENTS_PER_JOB = 250;
+/** Hundreds of commits at once stall the Firestore emulator on its lock. */
+const MAX_CONCURRENT_COMMITS = 3;
 /** The dispatcher has cached the candles, so only those that it failed to fetch take long. */
 const LOAD_TIMEOUT_MS = 30_000;
 
@@ -57,11 +59,12 @@ export async function runEvaluationJob(context: ServerContext, jobId: string): P
   if (!job) return;
   const getUser = memoize((userId: string) => findUser(context, userId));
   const sendPushes = createDistinctNotifier(context);
+  const commitInTurn = limitAsync(commitCheck, MAX_CONCURRENT_COMMITS);
 
   async function runCheck(check: LoadedCheck): Promise<void> {
     const { userId } = check.deployment;
     const result = await decideCheck(context, check, await getUser(userId));
-    if (result && (await commitCheck(db, check.snapshot, result)))
+    if (result && (await commitInTurn(db, check.snapshot, result)))
       await sendPushes(userId, result.pushes);
   }
 

@@ -1,7 +1,7 @@
 import { CallError } from '@candlewright/core/calls';
 import type { DataRequirement } from '@candlewright/core/evaluation';
 
-import { createProgressListener } from '../load-scan-candles';
+import { createProgressListener } from '../progress-listener';
 
 test('a stock is completed by its last time frame, and a referenced index is not counted', () => {
   const requirements: DataRequirement[] = [
