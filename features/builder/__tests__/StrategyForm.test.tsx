@@ -42,13 +42,11 @@ beforeEach(() => {
   useDraftsStore.setState({ draftsById: {} });
   const loadedState = { error: null, refetch: jest.fn() };
   const quote = { instrumentId: NATURAL_GAS.id, lastPrice: 300, previousClose: null, dayBar: null };
-  jest
-    .mocked(useInstruments)
-    .mockReturnValue({
-      ...loadedState,
-      data: [NATURAL_GAS],
-      byId: new Map([[NATURAL_GAS.id, NATURAL_GAS]]),
-    });
+  jest.mocked(useInstruments).mockReturnValue({
+    ...loadedState,
+    data: [NATURAL_GAS],
+    byId: new Map([[NATURAL_GAS.id, NATURAL_GAS]]),
+  });
   jest.mocked(useQuotes).mockReturnValue({
     ...loadedState,
     data: {

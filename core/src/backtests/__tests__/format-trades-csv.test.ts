@@ -36,6 +36,9 @@ test('a 1D trade has dates without times', () => {
 });
 
 test('text that a spreadsheet would evaluate is escaped', () => {
-  const csv = formatTradesCsv([{ ...STORED_TRADE, instrumentId: '=1+1' }], { side: 'buy', timeframe: '1D' });
+  const csv = formatTradesCsv([{ ...STORED_TRADE, instrumentId: '=1+1' }], {
+    side: 'buy',
+    timeframe: '1D',
+  });
   expect(parseFirstRow(csv).Instrument).toBe("'=1+1");
 });

@@ -24,13 +24,11 @@ interface KstParams {
 function parseKstParams(params: readonly number[]): KstParams {
   const termCount = KST_ROC_PERIODS.length;
   return {
-    terms: params
-      .slice(0, termCount)
-      .map((rocPeriod, index) => ({
-        rocPeriod,
-        smoothing: params[termCount + index],
-        weight: index + 1,
-      })),
+    terms: params.slice(0, termCount).map((rocPeriod, index) => ({
+      rocPeriod,
+      smoothing: params[termCount + index],
+      weight: index + 1,
+    })),
     signalPeriod: params[2 * termCount],
   };
 }

@@ -75,7 +75,7 @@ export async function fetchQuotes(
     const rowsBySymbol = await client.sendRequest({
       // The lighter quote calls have no volume.
       path: '/quote',
-      query: batch.map((instrument) => ['i', getQualifiedSymbol(instrument)]),
+      query: batch.map((instrument): [string, string] => ['i', getQualifiedSymbol(instrument)]),
       requestClass: 'quote',
       replySchema: quoteReplySchema,
     });
