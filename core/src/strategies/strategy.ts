@@ -87,7 +87,7 @@ const ruleFieldsSchema = z.object({
 export type StrategyRules = z.infer<typeof ruleFieldsSchema>;
 
 /** Runs a cross-field check as soon as `fields` are valid, so that a form shows all errors at once. */
-function whenValid(...fields: (keyof StrategyRules)[]): z.core.$ZodSuperRefineParams {
+function runWhenValid(...fields: (keyof StrategyRules)[]): z.core.$ZodSuperRefineParams {
   return {
     when: ({ issues }) =>
       !issues.some(({ path = [] }) => path.length === 0 || fields.some((name) => name === path[0])),
@@ -120,12 +120,12 @@ export const strategyRulesSchema = ruleFieldsSchema
   .refine(({ trailingSlPct = 0, stopLossPct }) => trailingSlPct <= stopLossPct, {
     path: ['trailingSlPct'],
     error: 'Trailing stop-loss cannot be more than the stop-loss',
-    ...whenValid('trailingSlPct', 'stopLossPct'),
+    ...runWhenValid('trailingSlPct', 'stopLossPct'),
   })
   .refine(({ windowStart, windowEnd }) => windowStart < windowEnd, {
     path: ['windowEnd'],
     error: 'The trading window must end after it starts',
-    ...whenValid('windowStart', 'windowEnd'),
+    ...runWhenValid('windowStart', 'windowEnd'),
   })
   .superRefine(
     ({ instruments, dynamicContracts }, context) => {
@@ -134,10 +134,10 @@ export const strategyRulesSchema = ruleFieldsSchema
       const message = `${symbol} is in the list twice`;
       context.addIssue({ code: 'custom', path: ['instruments'], message });
     },
-    whenValid('instruments', 'dynamicContracts'),
+    runWhenValid('instruments', 'dynamicContracts'),
   )
-  .superRefine(createTimeframeCheck('entry'), whenValid('entry', 'timeframe'))
-  .superRefine(createTimeframeCheck('exit'), whenValid('exit', 'timeframe'));
+  .superRefine(createTimeframeCheck('entry'), runWhenValid('entry', 'timeframe'))
+  .superRefine(createTimeframeCheck('exit'), runWhenValid('exit', 'timeframe'));
 
 const strategyModeSchema = z.enum(['basic', 'advanced']);
 export type StrategyMode = z.infer<typeof strategyModeSchema>;

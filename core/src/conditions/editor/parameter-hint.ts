@@ -3,7 +3,7 @@ import { takeWhile, upperFirst } from 'es-toolkit';
 
 import type { IndicatorParameter } from '../../indicators';
 import { MAX_TEXT_LENGTH } from '../limits';
-import { tokenize } from '../text/lexer';
+import { tokenizeText } from '../text/lexer';
 import { findEnclosingCall } from '../text/token-context';
 import { isToken } from '../text/token-utils';
 import * as Tokens from '../text/tokens';
@@ -42,7 +42,7 @@ function startsWithSource(argumentTokens: IToken[]): boolean {
 /** Describes the indicator whose brackets enclose `cursor`. */
 export function getParameterHint(text: string, cursor: number): ParameterHint | undefined {
   if (text.length > MAX_TEXT_LENGTH) return undefined;
-  const call = findEnclosingCall(tokenize(text.slice(0, cursor)));
+  const call = findEnclosingCall(tokenizeText(text.slice(0, cursor)));
   if (!call?.definition) return undefined;
 
   const { shortName, acceptsSource } = call.definition;

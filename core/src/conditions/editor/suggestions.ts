@@ -1,7 +1,7 @@
 import { uniqBy } from 'es-toolkit';
 
 import { MAX_TEXT_LENGTH } from '../limits';
-import { tokenize } from '../text/lexer';
+import { tokenizeText } from '../text/lexer';
 import type { TextRange } from '../text/text-error';
 import { isToken } from '../text/token-utils';
 import * as Tokens from '../text/tokens';
@@ -29,7 +29,7 @@ function listQueryStarts(textBeforeCursor: string): number[] {
   const wordStarts = [...trailingWords.matchAll(/\S+/g)].map(
     ({ index }) => cursor - trailingWords.length + index,
   );
-  const lastToken = tokenize(textBeforeCursor).at(-1);
+  const lastToken = tokenizeText(textBeforeCursor).at(-1);
   const isInsideName =
     /[a-z\d]/i.test(textBeforeCursor.slice(-1)) ||
     isToken(lastToken, Tokens.UnknownWord, Tokens.UnknownCharacter);
@@ -64,7 +64,7 @@ export function getSuggestions(
 ): Suggestion[] {
   if (text.length > MAX_TEXT_LENGTH) return [];
   for (const start of listQueryStarts(text.slice(0, cursor))) {
-    const completions = listCompletions(tokenize(text.slice(0, start)), options);
+    const completions = listCompletions(tokenizeText(text.slice(0, start)), options);
     const suggestions = filterCompletions(completions, text.slice(start, cursor)).map(
       (completion) => createSuggestion(completion, text, { start, end: cursor }),
     );

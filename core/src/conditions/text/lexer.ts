@@ -121,6 +121,6 @@ const getLexer = once(
 );
 
 /** Never fails: unrecognised text becomes `UnknownWord` and `UnknownCharacter` tokens. */
-export function tokenize(text: string): IToken[] {
+export function tokenizeText(text: string): IToken[] {
   return getLexer().tokenize(text).tokens;
 }

@@ -14,7 +14,7 @@ import { findExceededSizeLimit } from '../validation/size-guard';
 import { rejectAmbiguousPunctuation } from './ambiguity';
 import { buildConditionItem } from './build-condition';
 import { parseSyntaxTree } from './grammar';
-import { tokenize } from './lexer';
+import { tokenizeText } from './lexer';
 import type { ParseOptions } from './parse-options';
 import { ParseError, type TextError } from './text-error';
 import { getTokenRange, isToken } from './token-utils';
@@ -50,7 +50,7 @@ function parseOrThrow(text: string, options: ParseOptions): ConditionItem {
     throw new ParseError(message, wholeRange);
   }
   // A phone keyboard turns a double space into a full stop.
-  const tokens = dropRightWhile(tokenize(text), (token) => isToken(token, Tokens.Dot));
+  const tokens = dropRightWhile(tokenizeText(text), (token) => isToken(token, Tokens.Dot));
   rejectOversizedTokens(tokens);
   const tree = parseSyntaxTree(tokens, text);
   rejectAmbiguousPunctuation(tokens);

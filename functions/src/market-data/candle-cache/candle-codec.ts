@@ -50,18 +50,18 @@ export function unpackCandles(data: Buffer, target: Candles): void {
   }
 }
 
-function toScaled(value: number, { multiplier, divisor }: Scale): number {
+function scaleValue(value: number, { multiplier, divisor }: Scale): number {
   return Math.round((value * multiplier) / divisor);
 }
 
-function fromScaled(scaledValue: number, { multiplier, divisor }: Scale): number {
+function unscaleValue(scaledValue: number, { multiplier, divisor }: Scale): number {
   return (scaledValue * divisor) / multiplier;
 }
 
 function isLossless(values: Float64Array, scale: Scale): boolean {
   return values.every((value) => {
-    const scaledValue = toScaled(value, scale);
-    return Math.abs(scaledValue) <= MAX_SCALED_VALUE && fromScaled(scaledValue, scale) === value;
+    const scaledValue = scaleValue(value, scale);
+    return Math.abs(scaledValue) <= MAX_SCALED_VALUE && unscaleValue(scaledValue, scale) === value;
   });
 }
 
@@ -77,7 +77,7 @@ function writeColumn(values: Float64Array, buffer: Buffer, startOffset: number):
   // Arithmetic instead of bitwise operators, which would truncate volumes to 32 bits.
   let previousValue = 0;
   for (const value of values) {
-    const scaledValue = toScaled(value, SCALES[scaleIndex]);
+    const scaledValue = scaleValue(value, SCALES[scaleIndex]);
     const delta = scaledValue - previousValue;
     let zigzag = delta < 0 ? -2 * delta - 1 : 2 * delta;
     while (zigzag >= VARINT_BASE) {
@@ -110,7 +110,7 @@ function readDeltas(data: Buffer, startOffset: number, target: Float64Array, sca
     // Branchless, because the sign of a price change is unpredictable.
     const signBit = zigzag & 1;
     scaledValue += (zigzag + signBit) * (0.5 - signBit);
-    target[index] = fromScaled(scaledValue, scale);
+    target[index] = unscaleValue(scaledValue, scale);
   }
   return offset;
 }
